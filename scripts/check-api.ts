@@ -1,0 +1,16 @@
+/** Regenerates the OpenAPI file and the client, and fails if either was stale. */
+import { execSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+
+const GENERATED_PATHS = ['server/openapi.json', 'src/services/api/generated.ts'];
+
+const previousContents = GENERATED_PATHS.map((path) => readFileSync(path, 'utf8'));
+execSync('npm run --silent generate:api', { stdio: 'inherit' });
+const stalePaths = GENERATED_PATHS.filter(
+  (path, index) => readFileSync(path, 'utf8') !== previousContents[index],
+);
+
+if (stalePaths.length > 0) {
+  console.error(`Stale, now regenerated: ${stalePaths.join(', ')}. Commit the result.`);
+  process.exitCode = 1;
+}

@@ -1,0 +1,28 @@
+"""Finds menu options."""
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from supperday.errors import MenuOptionNotFoundError
+from supperday.identifiers import is_record_id
+from supperday.models import Event, MenuOption
+
+
+def get_option_slug(session: Session, option_id: str) -> str:
+    """Return the slug of the event that holds the option."""
+    query = select(Event.slug).join(MenuOption).where(MenuOption.id == option_id)
+    slug = session.scalar(query) if is_record_id(option_id) else None
+    if slug is None:
+        raise _create_not_found_error(option_id)
+    return slug
+
+
+def get_option(session: Session, event: Event, option_id: str) -> MenuOption:
+    option = session.get(MenuOption, option_id) if is_record_id(option_id) else None
+    if option is None or option.event_id != event.id:
+        raise _create_not_found_error(option_id)
+    return option
+
+
+def _create_not_found_error(option_id: str) -> MenuOptionNotFoundError:
+    return MenuOptionNotFoundError(f"no menu option has id={option_id!a:.40}")

@@ -1,0 +1,58 @@
+"""Normalisation and validation of the text that users type."""
+
+import re
+import unicodedata
+
+from pydantic import AfterValidator
+
+from supperday.errors import InvalidValueError
+
+# Python's \s also matches U+001C to U+001F, which are control characters and not white space.
+WHITE_SPACE_PATTERN = re.compile(r"[^\S\x1c-\x1f]+")
+FORBIDDEN_CATEGORIES = frozenset({"Cc", "Cs"})  # Control characters and surrogates.
+INVISIBLE_CATEGORIES = frozenset({"Cf", "Me", "Mn", "Zs"})  # Format, combining marks and spaces.
+# Hangul fillers and the blank Braille pattern are letters or symbols that draw nothing.
+BLANK_CHARACTERS = frozenset("\u115f\u1160\u2800\u3164\uffa0")
+
+
+def normalize_text(text: str) -> str:
+    return unicodedata.normalize("NFC", WHITE_SPACE_PATTERN.sub(" ", text).strip(" "))
+
+
+def fold_case(text: str) -> str:
+    """Return the key under which texts that differ only in letter case are equal."""
+    return unicodedata.normalize("NFC", text.casefold())
+
+
+def create_text_validator(max_length: int, empty_message: str | None) -> AfterValidator:
+    """Build a validator for text of at most `max_length` code points.
+
+    `empty_message` is the error for text with nothing visible. None accepts it as "".
+    """
+
+    def validate_text(raw_text: str) -> str:
+        text = normalize_text(raw_text)
+        if any(unicodedata.category(character) in FORBIDDEN_CATEGORIES for character in text):
+            raise InvalidValueError(
+                "text contains a control character or a lone surrogate",
+                "Remove the hidden characters",
+            )
+        if not any(_is_visible(character) for character in text):
+            if empty_message is None:
+                return ""
+            raise InvalidValueError("text has no visible character", empty_message)
+        if len(text) > max_length:
+            raise InvalidValueError(
+                f"text has {len(text)} code points, max_length is {max_length}",
+                f"Up to {max_length} characters",
+            )
+        return text
+
+    return AfterValidator(validate_text)
+
+
+def _is_visible(character: str) -> bool:
+    return (
+        unicodedata.category(character) not in INVISIBLE_CATEGORIES
+        and character not in BLANK_CHARACTERS
+    )
