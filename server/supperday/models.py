@@ -3,22 +3,27 @@ from typing import Any, ClassVar, Literal
 
 from sqlalchemy import JSON, DateTime, ForeignKey, MetaData, String, UniqueConstraint
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+from typing_extensions import TypeAliasType
 
 from supperday.identifiers import generate_record_id, generate_slug
 
 EventStatus = Literal["open", "confirmed", "deleted"]
-CoverId = Literal["pizza", "sushi", "ramen", "tacos", "pasta", "dessert"]
-Answer = Literal["yes", "maybe", "no"]
-DietaryNeed = Literal[
-    "vegetarian",
-    "vegan",
-    "gluten_free",
-    "dairy_free",
-    "halal",
-    "kosher",
-    "nut_allergy",
-    "shellfish_allergy",
-]
+# TypeAliasType gives each of these a name in the OpenAPI file.
+CoverId = TypeAliasType("CoverId", Literal["pizza", "sushi", "ramen", "tacos", "pasta", "dessert"])
+Answer = TypeAliasType("Answer", Literal["yes", "maybe", "no"])
+DietaryNeed = TypeAliasType(
+    "DietaryNeed",
+    Literal[
+        "vegetarian",
+        "vegan",
+        "gluten_free",
+        "dairy_free",
+        "halal",
+        "kosher",
+        "nut_allergy",
+        "shellfish_allergy",
+    ],
+)
 
 
 class Base(DeclarativeBase):

@@ -22,7 +22,7 @@ from supperday.models import DietaryNeed, Event, Response
 from supperday.responses.access import list_responses
 from supperday.results.display_names import assign_display_names
 
-DIETARY_NEEDS: tuple[DietaryNeed, ...] = get_args(DietaryNeed)
+DIETARY_NEEDS: tuple[DietaryNeed, ...] = get_args(DietaryNeed.__value__)
 
 
 def build_attendance(event: Event, response: Response) -> Attendance:

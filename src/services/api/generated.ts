@@ -1,10 +1,10 @@
-import { baseApi as api } from './baseApi';
+import { baseApi as api } from "./baseApi";
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
     createEvent: build.mutation<CreateEventApiResponse, CreateEventApiArg>({
       query: (queryArg) => ({
         url: `/events`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.eventCreate,
       }),
     }),
@@ -14,30 +14,36 @@ const injectedRtkApi = api.injectEndpoints({
     updateEvent: build.mutation<UpdateEventApiResponse, UpdateEventApiArg>({
       query: (queryArg) => ({
         url: `/events/${queryArg.slug}`,
-        method: 'PATCH',
+        method: "PATCH",
         body: queryArg.eventUpdate,
       }),
     }),
     deleteEvent: build.mutation<DeleteEventApiResponse, DeleteEventApiArg>({
       query: (queryArg) => ({
         url: `/events/${queryArg.slug}`,
-        method: 'DELETE',
+        method: "DELETE",
       }),
     }),
     saveResponse: build.mutation<SaveResponseApiResponse, SaveResponseApiArg>({
       query: (queryArg) => ({
         url: `/events/${queryArg.slug}/responses`,
-        method: 'PUT',
+        method: "PUT",
         body: queryArg.responseInput,
       }),
     }),
-    getOwnResponse: build.query<GetOwnResponseApiResponse, GetOwnResponseApiArg>({
+    getOwnResponse: build.query<
+      GetOwnResponseApiResponse,
+      GetOwnResponseApiArg
+    >({
       query: (queryArg) => ({ url: `/events/${queryArg.slug}/responses/me` }),
     }),
-    deleteResponse: build.mutation<DeleteResponseApiResponse, DeleteResponseApiArg>({
+    deleteResponse: build.mutation<
+      DeleteResponseApiResponse,
+      DeleteResponseApiArg
+    >({
       query: (queryArg) => ({
         url: `/responses/${queryArg.id}`,
-        method: 'DELETE',
+        method: "DELETE",
       }),
     }),
     getResults: build.query<GetResultsApiResponse, GetResultsApiArg>({
@@ -46,39 +52,54 @@ const injectedRtkApi = api.injectEndpoints({
     getMenu: build.query<GetMenuApiResponse, GetMenuApiArg>({
       query: (queryArg) => ({ url: `/events/${queryArg.slug}/menu` }),
     }),
-    addMenuOption: build.mutation<AddMenuOptionApiResponse, AddMenuOptionApiArg>({
+    addMenuOption: build.mutation<
+      AddMenuOptionApiResponse,
+      AddMenuOptionApiArg
+    >({
       query: (queryArg) => ({
         url: `/events/${queryArg.slug}/menu`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.menuOptionInput,
       }),
     }),
     setVote: build.mutation<SetVoteApiResponse, SetVoteApiArg>({
       query: (queryArg) => ({
         url: `/menu/${queryArg.id}/vote`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.body,
       }),
     }),
-    deleteMenuOption: build.mutation<DeleteMenuOptionApiResponse, DeleteMenuOptionApiArg>({
-      query: (queryArg) => ({ url: `/menu/${queryArg.id}`, method: 'DELETE' }),
+    deleteMenuOption: build.mutation<
+      DeleteMenuOptionApiResponse,
+      DeleteMenuOptionApiArg
+    >({
+      query: (queryArg) => ({ url: `/menu/${queryArg.id}`, method: "DELETE" }),
     }),
     getAttendance: build.query<GetAttendanceApiResponse, GetAttendanceApiArg>({
       query: (queryArg) => ({ url: `/responses/${queryArg.id}/attendance` }),
     }),
-    saveAttendance: build.mutation<SaveAttendanceApiResponse, SaveAttendanceApiArg>({
+    saveAttendance: build.mutation<
+      SaveAttendanceApiResponse,
+      SaveAttendanceApiArg
+    >({
       query: (queryArg) => ({
         url: `/responses/${queryArg.id}/attendance`,
-        method: 'PUT',
+        method: "PUT",
         body: queryArg.attendanceInput,
       }),
     }),
-    getBookingSummary: build.query<GetBookingSummaryApiResponse, GetBookingSummaryApiArg>({
+    getBookingSummary: build.query<
+      GetBookingSummaryApiResponse,
+      GetBookingSummaryApiArg
+    >({
       query: (queryArg) => ({
         url: `/events/${queryArg.slug}/booking-summary`,
       }),
     }),
-    getCalendarFile: build.query<GetCalendarFileApiResponse, GetCalendarFileApiArg>({
+    getCalendarFile: build.query<
+      GetCalendarFileApiResponse,
+      GetCalendarFileApiArg
+    >({
       query: (queryArg) => ({ url: `/events/${queryArg.slug}/calendar.ics` }),
     }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
@@ -88,15 +109,18 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 });
 export { injectedRtkApi as generatedApi };
-export type CreateEventApiResponse = /** status 201 Successful Response */ EventDetails;
+export type CreateEventApiResponse =
+  /** status 201 Successful Response */ EventDetails;
 export type CreateEventApiArg = {
   eventCreate: EventCreate;
 };
-export type GetEventApiResponse = /** status 200 Successful Response */ EventDetails;
+export type GetEventApiResponse =
+  /** status 200 Successful Response */ EventDetails;
 export type GetEventApiArg = {
   slug: string;
 };
-export type UpdateEventApiResponse = /** status 200 Successful Response */ EventDetails;
+export type UpdateEventApiResponse =
+  /** status 200 Successful Response */ EventDetails;
 export type UpdateEventApiArg = {
   slug: string;
   eventUpdate: EventUpdate;
@@ -105,12 +129,14 @@ export type DeleteEventApiResponse = unknown;
 export type DeleteEventApiArg = {
   slug: string;
 };
-export type SaveResponseApiResponse = /** status 200 Successful Response */ OwnResponse;
+export type SaveResponseApiResponse =
+  /** status 200 Successful Response */ OwnResponse;
 export type SaveResponseApiArg = {
   slug: string;
   responseInput: ResponseInput;
 };
-export type GetOwnResponseApiResponse = /** status 200 Successful Response */ OwnResponse;
+export type GetOwnResponseApiResponse =
+  /** status 200 Successful Response */ OwnResponse;
 export type GetOwnResponseApiArg = {
   slug: string;
 };
@@ -118,7 +144,8 @@ export type DeleteResponseApiResponse = unknown;
 export type DeleteResponseApiArg = {
   id: string;
 };
-export type GetResultsApiResponse = /** status 200 Successful Response */ Results;
+export type GetResultsApiResponse =
+  /** status 200 Successful Response */ Results;
 export type GetResultsApiArg = {
   slug: string;
 };
@@ -126,7 +153,8 @@ export type GetMenuApiResponse = /** status 200 Successful Response */ Menu;
 export type GetMenuApiArg = {
   slug: string;
 };
-export type AddMenuOptionApiResponse = /** status 200 Successful Response */ Menu;
+export type AddMenuOptionApiResponse =
+  /** status 200 Successful Response */ Menu;
 export type AddMenuOptionApiArg = {
   slug: string;
   menuOptionInput: MenuOptionInput;
@@ -140,25 +168,31 @@ export type DeleteMenuOptionApiResponse = unknown;
 export type DeleteMenuOptionApiArg = {
   id: string;
 };
-export type GetAttendanceApiResponse = /** status 200 Successful Response */ Attendance;
+export type GetAttendanceApiResponse =
+  /** status 200 Successful Response */ Attendance;
 export type GetAttendanceApiArg = {
   id: string;
 };
-export type SaveAttendanceApiResponse = /** status 200 Successful Response */ Attendance;
+export type SaveAttendanceApiResponse =
+  /** status 200 Successful Response */ Attendance;
 export type SaveAttendanceApiArg = {
   id: string;
   attendanceInput: AttendanceInput;
 };
-export type GetBookingSummaryApiResponse = /** status 200 Successful Response */ BookingSummary;
+export type GetBookingSummaryApiResponse =
+  /** status 200 Successful Response */ BookingSummary;
 export type GetBookingSummaryApiArg = {
   slug: string;
 };
-export type GetCalendarFileApiResponse = /** status 200 Successful Response */ string;
+export type GetCalendarFileApiResponse =
+  /** status 200 Successful Response */ string;
 export type GetCalendarFileApiArg = {
   slug: string;
 };
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
+export type CoverId =
+  "pizza" | "sushi" | "ramen" | "tacos" | "pasta" | "dessert";
 export type HeadCount = {
   /** attendingCount + guestCount + extraSeatCount */
   total: number;
@@ -182,9 +216,9 @@ export type EventDetails = {
   meetTime: string;
   tz: string;
   organizerName: string;
-  coverId: 'pizza' | 'sushi' | 'ramen' | 'tacos' | 'pasta' | 'dessert';
+  coverId: CoverId;
   replyByDate: string | null;
-  status: 'open' | 'confirmed';
+  status: "open" | "confirmed";
   confirmedDate: string | null;
   isPast: boolean;
   isFull: boolean;
@@ -196,20 +230,20 @@ export type EventDetails = {
   dates: EventDate[];
 };
 export type ErrorCode =
-  | 'invalid_token'
-  | 'event_not_found'
-  | 'response_not_found'
-  | 'menu_option_not_found'
-  | 'event_full'
-  | 'menu_full'
-  | 'event_confirmed'
-  | 'event_not_confirmed'
-  | 'event_past'
-  | 'dates_changed'
-  | 'event_removed'
-  | 'payload_too_large'
-  | 'validation_failed'
-  | 'rate_limited';
+  | "invalid_token"
+  | "event_not_found"
+  | "response_not_found"
+  | "menu_option_not_found"
+  | "event_full"
+  | "menu_full"
+  | "event_confirmed"
+  | "event_not_confirmed"
+  | "event_past"
+  | "dates_changed"
+  | "event_removed"
+  | "payload_too_large"
+  | "validation_failed"
+  | "rate_limited";
 export type ErrorBody = {
   code: ErrorCode;
   detail: string;
@@ -226,7 +260,7 @@ export type EventCreate = {
   meetTime?: string;
   tz: string;
   organizerName: string;
-  coverId?: 'pizza' | 'sushi' | 'ramen' | 'tacos' | 'pasta' | 'dessert';
+  coverId?: CoverId;
   replyByDate?: string | null;
 };
 export type EventUpdate = {
@@ -237,24 +271,25 @@ export type EventUpdate = {
   meetTime?: string | null;
   tz?: string | null;
   organizerName?: string | null;
-  coverId?: ('pizza' | 'sushi' | 'ramen' | 'tacos' | 'pasta' | 'dessert') | null;
+  coverId?: CoverId | null;
   replyByDate?: string | null;
   extraSeatCount?: number | null;
-  status?: ('open' | 'confirmed') | null;
+  status?: ("open" | "confirmed") | null;
   confirmedDate?: string | null;
 };
+export type Answer = "yes" | "maybe" | "no";
 export type OwnResponse = {
   id: string;
   name: string;
   answers: {
-    [key: string]: 'yes' | 'maybe' | 'no';
+    [key: string]: Answer;
   };
   votedOptionIds: string[];
 };
 export type ResponseInput = {
   name: string;
   answers: {
-    [key: string]: 'yes' | 'maybe' | 'no';
+    [key: string]: Answer;
   };
   /** If set, the token must own it. */
   responseId?: string | null;
@@ -273,7 +308,7 @@ export type ResultsRow = {
   name: string;
   displayName: string;
   answers: {
-    [key: string]: 'yes' | 'maybe' | 'no';
+    [key: string]: Answer;
   };
 };
 export type Results = {
@@ -301,68 +336,42 @@ export type VoteInput = {
   /** If omitted, the vote toggles. */
   hasVoted?: boolean | null;
 };
+export type DietaryNeed =
+  | "vegetarian"
+  | "vegan"
+  | "gluten_free"
+  | "dairy_free"
+  | "halal"
+  | "kosher"
+  | "nut_allergy"
+  | "shellfish_allergy";
 export type Attendance = {
   guestCount: number;
-  dietaryNeeds: (
-    | 'vegetarian'
-    | 'vegan'
-    | 'gluten_free'
-    | 'dairy_free'
-    | 'halal'
-    | 'kosher'
-    | 'nut_allergy'
-    | 'shellfish_allergy'
-  )[];
+  dietaryNeeds: DietaryNeed[];
   note: string;
   isAttending: boolean | null;
 };
 export type AttendanceInput = {
   guestCount: number;
-  dietaryNeeds: (
-    | 'vegetarian'
-    | 'vegan'
-    | 'gluten_free'
-    | 'dairy_free'
-    | 'halal'
-    | 'kosher'
-    | 'nut_allergy'
-    | 'shellfish_allergy'
-  )[];
+  dietaryNeeds: DietaryNeed[];
   note: string;
   /** Overrides the answer for the confirmed date. Null removes the override; if omitted, it is unchanged. */
   isAttending?: boolean | null;
 };
 export type DietaryTotal = {
-  need:
-    | 'vegetarian'
-    | 'vegan'
-    | 'gluten_free'
-    | 'dairy_free'
-    | 'halal'
-    | 'kosher'
-    | 'nut_allergy'
-    | 'shellfish_allergy';
+  need: DietaryNeed;
   count: number;
 };
 export type Attendee = {
   guestCount: number;
-  dietaryNeeds: (
-    | 'vegetarian'
-    | 'vegan'
-    | 'gluten_free'
-    | 'dairy_free'
-    | 'halal'
-    | 'kosher'
-    | 'nut_allergy'
-    | 'shellfish_allergy'
-  )[];
+  dietaryNeeds: DietaryNeed[];
   note: string;
   isAttending: boolean | null;
   id: string;
   name: string;
   displayName: string;
   /** Null until the event is confirmed. */
-  status: ('attending' | 'maybe' | 'absent') | null;
+  status: ("attending" | "maybe" | "absent") | null;
 };
 export type BookingSummary = {
   revision: number;
@@ -373,5 +382,5 @@ export type BookingSummary = {
   attendees: Attendee[];
 };
 export type Health = {
-  status: 'ok';
+  status: "ok";
 };
