@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session, sessionmaker
 
 from supperday.clock import Clock
 from supperday.config import Settings
+from supperday.notifications.dispatcher import PushDispatcher
 from supperday.realtime import Broadcaster, ChangePublisher
 from supperday.render_cache import RenderCache
 
@@ -23,11 +24,16 @@ class AppContext:
     session_factory: sessionmaker[Session]
     broadcaster: Broadcaster
     render_cache: RenderCache
+    push_dispatcher: PushDispatcher
 
 
 def get_context(request: Request) -> AppContext:
     context: AppContext = request.app.state.context
     return context
+
+
+async def get_settings(request: Request) -> Settings:
+    return get_context(request).settings
 
 
 async def get_session_factory(request: Request) -> sessionmaker[Session]:
@@ -47,6 +53,10 @@ async def get_publisher(request: Request, background_tasks: BackgroundTasks) -> 
     return ChangePublisher(get_context(request).broadcaster, background_tasks)
 
 
+async def get_push_dispatcher(request: Request) -> PushDispatcher:
+    return get_context(request).push_dispatcher
+
+
 async def get_render_cache(request: Request) -> RenderCache:
     return get_context(request).render_cache
 
@@ -60,10 +70,12 @@ async def get_bearer_token(
     return credentials.credentials if credentials else None
 
 
+AppSettings = Annotated[Settings, Depends(get_settings)]
 SessionFactory = Annotated[sessionmaker[Session], Depends(get_session_factory)]
 CurrentTime = Annotated[datetime, Depends(get_current_time)]
 PublicUrl = Annotated[str, Depends(get_public_url)]
 Publisher = Annotated[ChangePublisher, Depends(get_publisher)]
+Dispatcher = Annotated[PushDispatcher, Depends(get_push_dispatcher)]
 Cache = Annotated[RenderCache, Depends(get_render_cache)]
 BearerToken = Annotated[str | None, Depends(get_bearer_token)]
 RecordId = Annotated[str, Path(alias="id")]

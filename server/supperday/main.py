@@ -16,6 +16,9 @@ from supperday.error_handlers import OPENAPI_ERROR_RESPONSES, register_error_han
 from supperday.events.routes import router as events_router
 from supperday.health import router as health_router
 from supperday.menu.routes import router as menu_router
+from supperday.notifications.dispatcher import PushDispatcher
+from supperday.notifications.gateway import PushGateway
+from supperday.notifications.routes import router as notifications_router
 from supperday.realtime import Broadcaster
 from supperday.render_cache import RenderCache
 from supperday.responses.routes import router as responses_router
@@ -29,6 +32,7 @@ ROUTERS = (
     menu_router,
     attendance_router,
     calendar_router,
+    notifications_router,
     health_router,
 )
 
@@ -43,7 +47,11 @@ def create_api() -> FastAPI:
     return api
 
 
-def create_app(settings: Settings | None = None, clock: Clock = get_system_time) -> ASGIApp:
+def create_app(
+    settings: Settings | None = None,
+    clock: Clock = get_system_time,
+    push_gateway: PushGateway | None = None,
+) -> ASGIApp:
     settings = settings or Settings()
     engine = create_database_engine(settings.database_url)
     context = AppContext(
@@ -52,6 +60,7 @@ def create_app(settings: Settings | None = None, clock: Clock = get_system_time)
         session_factory=create_session_factory(engine),
         broadcaster=Broadcaster(),
         render_cache=RenderCache(),
+        push_dispatcher=PushDispatcher(push_gateway),
     )
 
     @asynccontextmanager

@@ -11,6 +11,7 @@ EventStatus = Literal["open", "confirmed", "deleted"]
 # TypeAliasType gives each of these a name in the OpenAPI file.
 CoverId = TypeAliasType("CoverId", Literal["pizza", "sushi", "ramen", "tacos", "pasta", "dessert"])
 Answer = TypeAliasType("Answer", Literal["yes", "maybe", "no"])
+Role = TypeAliasType("Role", Literal["organizer", "participant"])
 DietaryNeed = TypeAliasType(
     "DietaryNeed",
     Literal[
@@ -40,6 +41,7 @@ class Base(DeclarativeBase):
         datetime: DateTime(timezone=True),
         EventStatus: String,
         CoverId: String,
+        Role: String,
     }
 
 
@@ -63,8 +65,12 @@ class Event(Base):
     extra_seat_count: Mapped[int] = mapped_column(default=0, server_default="0")
     # Incremented by the UPDATE that locks the event in every write transaction.
     revision: Mapped[int] = mapped_column(default=1)
+    # The instant and place of the last confirmation notice.
+    last_announcement: Mapped[str | None]
     created_at: Mapped[datetime]
+    # For a deleted event, the time of deletion.
     updated_at: Mapped[datetime]
+    erased_at: Mapped[datetime | None]
 
 
 class Response(Base):
@@ -113,3 +119,33 @@ class Vote(Base):
     response_id: Mapped[str] = mapped_column(
         ForeignKey("responses.id", ondelete="CASCADE"), primary_key=True, index=True
     )
+
+
+class Device(Base):
+    __tablename__ = "devices"
+
+    id_hash: Mapped[str] = mapped_column(primary_key=True)
+    push_token: Mapped[str] = mapped_column(index=True)
+    tz: Mapped[str]
+    is_12_hour_clock: Mapped[bool]
+    reminder_on: Mapped[bool]
+    reminder_time: Mapped[str]
+    # A date in the device's zone.
+    last_reminder_date: Mapped[date | None]
+    # None while reminders are off.
+    next_reminder_at: Mapped[datetime | None] = mapped_column(index=True)
+
+
+class Subscription(Base):
+    """An event that a device has opened and not left."""
+
+    __tablename__ = "subscriptions"
+
+    device_id_hash: Mapped[str] = mapped_column(
+        ForeignKey("devices.id_hash", ondelete="CASCADE"), primary_key=True
+    )
+    event_id: Mapped[str] = mapped_column(
+        ForeignKey("events.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+    role: Mapped[Role]
+    has_answered: Mapped[bool]

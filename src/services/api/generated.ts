@@ -102,6 +102,22 @@ const injectedRtkApi = api.injectEndpoints({
     >({
       query: (queryArg) => ({ url: `/events/${queryArg.slug}/calendar.ics` }),
     }),
+    registerDevice: build.mutation<
+      RegisterDeviceApiResponse,
+      RegisterDeviceApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/devices/me`,
+        method: "PUT",
+        body: queryArg.deviceRegistration,
+      }),
+    }),
+    unregisterDevice: build.mutation<
+      UnregisterDeviceApiResponse,
+      UnregisterDeviceApiArg
+    >({
+      query: () => ({ url: `/devices/me`, method: "DELETE" }),
+    }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
     }),
@@ -189,6 +205,13 @@ export type GetCalendarFileApiResponse =
 export type GetCalendarFileApiArg = {
   slug: string;
 };
+export type RegisterDeviceApiResponse =
+  /** status 200 Successful Response */ PushStatus;
+export type RegisterDeviceApiArg = {
+  deviceRegistration: DeviceRegistration;
+};
+export type UnregisterDeviceApiResponse = unknown;
+export type UnregisterDeviceApiArg = void;
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
 export type CoverId =
@@ -380,6 +403,26 @@ export type BookingSummary = {
   /** Of everyone while the event is open; of those attending once it is confirmed. */
   dietaryTotals: DietaryTotal[];
   attendees: Attendee[];
+};
+export type PushStatus = {
+  /** If true, the server sends reminders and notices. If false, the device does. */
+  pushEnabled: boolean;
+};
+export type Role = "organizer" | "participant";
+export type DeviceEvent = {
+  slug: string;
+  role?: Role;
+  /** A response saved with this device's ID also counts. */
+  hasAnswered?: boolean;
+};
+export type DeviceRegistration = {
+  pushToken?: string | null;
+  tz: string;
+  reminderOn?: boolean;
+  reminderTime?: string;
+  is12HourClock?: boolean;
+  /** The events opened and not left. An unknown slug is ignored. */
+  events?: DeviceEvent[];
 };
 export type Health = {
   status: "ok";
