@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session, sessionmaker
 from supperday.clock import Clock
 from supperday.config import Settings
 from supperday.notifications.dispatcher import PushDispatcher
+from supperday.rate_limits import RateLimiter
 from supperday.realtime import Broadcaster, ChangePublisher
 from supperday.render_cache import RenderCache
 
@@ -25,6 +26,7 @@ class AppContext:
     broadcaster: Broadcaster
     render_cache: RenderCache
     push_dispatcher: PushDispatcher
+    rate_limiter: RateLimiter
 
 
 def get_context(request: Request) -> AppContext:
@@ -68,6 +70,15 @@ async def get_bearer_token(
 ) -> str | None:
     # Services validate the token, because 404 and 410 take precedence over 403.
     return credentials.credentials if credentials else None
+
+
+async def limit_write_rate(request: Request) -> None:
+    if request.method not in {"GET", "HEAD"}:
+        await get_context(request).rate_limiter.count_write(request.client)
+
+
+async def limit_new_event_rate(request: Request) -> None:
+    await get_context(request).rate_limiter.count_new_event(request.client)
 
 
 AppSettings = Annotated[Settings, Depends(get_settings)]

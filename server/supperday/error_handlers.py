@@ -30,7 +30,7 @@ def render_error(error: DomainError) -> JSONResponse:
         user_message=error.user_message,
         field_errors=error.field_errors,
     )
-    return JSONResponse(body.model_dump(exclude_none=True), status_code=error.status_code)
+    return JSONResponse(body.model_dump(exclude_none=True), error.status_code, error.headers)
 
 
 def register_error_handlers(app: FastAPI) -> None:

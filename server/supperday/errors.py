@@ -2,6 +2,8 @@
 
 from enum import StrEnum, auto
 
+from starlette.exceptions import HTTPException
+
 
 class ErrorCode(StrEnum):
     INVALID_TOKEN = auto()
@@ -20,16 +22,18 @@ class ErrorCode(StrEnum):
     RATE_LIMITED = auto()
 
 
-class DomainError(Exception):
-    """A refused request. `detail` names the parameter and its value, and never holds a token."""
+class DomainError(HTTPException):
+    """A refused request. `detail` names the parameter and its value, and never holds a token.
+
+    It is an HTTPException because FastAPI replaces any other error raised while it reads a body.
+    """
 
     status_code: int
     code: ErrorCode
     user_message: str
 
     def __init__(self, detail: str, field_errors: dict[str, str] | None = None) -> None:
-        super().__init__(detail)
-        self.detail = detail
+        super().__init__(self.status_code, detail)
         self.field_errors = field_errors
 
 
@@ -99,10 +103,26 @@ class EventRemovedError(DomainError):
     user_message = "This event was removed"
 
 
+class PayloadTooLargeError(DomainError):
+    status_code = 413
+    code = ErrorCode.PAYLOAD_TOO_LARGE
+    user_message = "That’s too much to send. Shorten it and try again"
+
+
 class ValidationFailedError(DomainError):
     status_code = 422
     code = ErrorCode.VALIDATION_FAILED
     user_message = "Check what you entered and try again"
+
+
+class RateLimitedError(DomainError):
+    status_code = 429
+    code = ErrorCode.RATE_LIMITED
+    user_message = "Too many changes from your network. Try again in a little while"
+
+    def __init__(self, detail: str, retry_after_seconds: int) -> None:
+        super().__init__(detail)
+        self.headers = {"Retry-After": str(retry_after_seconds)}
 
 
 class InvalidValueError(ValueError):

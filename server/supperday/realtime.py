@@ -5,6 +5,7 @@ from typing import Any
 
 import socketio
 from fastapi import BackgroundTasks
+from pydantic import RedisDsn
 
 from supperday.identifiers import is_slug
 from supperday.menu.schemas import Menu
@@ -12,6 +13,10 @@ from supperday.models import Event
 
 # Minimum seconds between two messages of one name to one room. The first is sent at once.
 EMIT_INTERVAL = 0.04
+# Per socket. The app joins one room for each upcoming event on Home.
+MAX_ROOM_COUNT = 50
+# A join is under 50 bytes, and long polling sends several messages in one request.
+MAX_MESSAGE_BYTES = 8 * 1024
 
 Payload = dict[str, Any]
 
@@ -19,10 +24,15 @@ Payload = dict[str, Any]
 class Broadcaster:
     """Owns the Socket.IO server and coalesces bursts of messages to the newest revision."""
 
-    def __init__(self) -> None:
-        # An empty list turns off the origin check and the CORS headers. A socket carries no
-        # credentials and receives only what anyone with the slug can read.
-        self.server = socketio.AsyncServer(async_mode="asgi", cors_allowed_origins=[])
+    def __init__(self, redis_url: RedisDsn | None = None) -> None:
+        self.server = socketio.AsyncServer(
+            async_mode="asgi",
+            client_manager=socketio.AsyncRedisManager(str(redis_url)) if redis_url else None,
+            # An empty list turns off the origin check and the CORS headers. A socket carries no
+            # credentials and receives only what anyone with the slug can read.
+            cors_allowed_origins=[],
+            max_http_buffer_size=MAX_MESSAGE_BYTES,
+        )
         self.server.on("event:join", self._join_room)
         self.server.on("event:leave", self._leave_room)
         self._latest_payloads: dict[tuple[str, str], Payload] = {}
@@ -48,9 +58,15 @@ class Broadcaster:
 
     async def _join_room(self, socket_id: str, message: object = None) -> dict[str, bool]:
         slug = _parse_slug(message)
-        if slug is not None:
-            await self.server.enter_room(socket_id, _get_room_name(slug))
-        return {"ok": slug is not None}
+        if slug is None:
+            return {"ok": False}
+        room_name = _get_room_name(slug)
+        # Socket.IO also keeps each socket in a room named by its ID.
+        other_room_names = set(self.server.rooms(socket_id)) - {socket_id, room_name}
+        if len(other_room_names) >= MAX_ROOM_COUNT:
+            return {"ok": False}
+        await self.server.enter_room(socket_id, room_name)
+        return {"ok": True}
 
     async def _leave_room(self, socket_id: str, message: object = None) -> dict[str, bool]:
         slug = _parse_slug(message)

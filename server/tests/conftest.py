@@ -1,24 +1,33 @@
-import shutil
-
 import pytest
 from fastapi.testclient import TestClient
 
 from supperday.config import Settings
+from supperday.database import create_database_engine, create_session_factory
 from supperday.main import create_app
+from tests.databases import create_temporary_database
 from tests.fakes import FakeClock
 from tests.migrations import migrate_database
 
 
 @pytest.fixture(scope="session")
-def template_database_path(tmp_path_factory):
-    path = tmp_path_factory.mktemp("template") / "supperday.db"
-    migrate_database(f"sqlite:///{path}")
-    return path
+def template_database_url():
+    with create_temporary_database() as url:
+        migrate_database(url)
+        yield url
 
 
 @pytest.fixture
-def database_url(template_database_path, tmp_path):
-    return f"sqlite:///{shutil.copy(template_database_path, tmp_path)}"
+def database_url(template_database_url):
+    with create_temporary_database(template_database_url) as url:
+        yield url
+
+
+@pytest.fixture
+def session_factory(database_url):
+    """Connections apart from the application's, as another process would have."""
+    engine = create_database_engine(database_url)
+    yield create_session_factory(engine)
+    engine.dispose()
 
 
 @pytest.fixture

@@ -1,17 +1,31 @@
 from functools import partial
 
-from fastapi import APIRouter, Request, Response
+from fastapi import APIRouter, Depends, Request, Response
 
-from supperday.dependencies import BearerToken, CurrentTime, PublicUrl, Publisher, SessionFactory
+from supperday.dependencies import (
+    BearerToken,
+    CurrentTime,
+    Dispatcher,
+    PublicUrl,
+    Publisher,
+    SessionFactory,
+    limit_new_event_rate,
+)
 from supperday.events import access, service
 from supperday.events.cached_reads import serve_cached_read
 from supperday.events.details import build_event_details
 from supperday.events.schemas import EventCreate, EventDetails, EventUpdate
+from supperday.notifications.notices import claim_notices
 
 router = APIRouter()
 
 
-@router.post("/events", operation_id="createEvent", status_code=201)
+@router.post(
+    "/events",
+    operation_id="createEvent",
+    status_code=201,
+    dependencies=[Depends(limit_new_event_rate)],
+)
 def create_event(
     body: EventCreate,
     token: BearerToken,
@@ -19,12 +33,15 @@ def create_event(
     now: CurrentTime,
     public_url: PublicUrl,
     publisher: Publisher,
+    dispatcher: Dispatcher,
 ) -> EventDetails:
     """Create an event with a new organizer token. A retry returns the same event."""
     with session_factory.begin() as session:
         event = service.create_event(session, token, body, now)
         details = build_event_details(session, event, now, public_url)
+        notices = claim_notices(session, event, now)
     publisher.publish_results(event)
+    dispatcher.queue_notifications(notices)
     return details
 
 
@@ -43,6 +60,7 @@ def update_event(
     now: CurrentTime,
     public_url: PublicUrl,
     publisher: Publisher,
+    dispatcher: Dispatcher,
 ) -> EventDetails:
     """Edit, confirm or unconfirm an event. Needs the organizer token."""
     with session_factory.begin() as session:
@@ -50,7 +68,9 @@ def update_event(
         access.require_organizer(event, token)
         service.update_event(session, event, body, now)
         details = build_event_details(session, event, now, public_url)
+        notices = claim_notices(session, event, now)
     publisher.publish_results(event)
+    dispatcher.queue_notifications(notices)
     return details
 
 

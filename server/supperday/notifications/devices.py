@@ -28,11 +28,10 @@ def save_device(session: Session, id_hash: str, body: DeviceRegistration, now: d
     _replace_subscriptions(session, device, body.events)
 
 
-def delete_device(session: Session, id_hash: str) -> Sequence[str]:
-    """Delete the device with `id_hash`, if there is one. Return the deleted ID hashes."""
-    return session.scalars(
-        delete(Device).where(Device.id_hash == id_hash).returning(Device.id_hash)
-    ).all()
+def delete_device(session: Session, id_hash: str) -> bool:
+    """Delete the device with `id_hash`, and return whether there was one."""
+    statement = delete(Device).where(Device.id_hash == id_hash).returning(Device.id_hash)
+    return session.scalar(statement) is not None
 
 
 def delete_replaced_devices(session: Session, id_hash: str, push_token: str) -> Sequence[str]:

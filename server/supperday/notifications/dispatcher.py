@@ -1,9 +1,9 @@
 """Calls the push gateway so that its failures and delays do not reach a request."""
 
 import logging
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from concurrent.futures import ThreadPoolExecutor
-from dataclasses import dataclass
+from typing import NamedTuple
 
 from supperday.notifications.gateway import PushGateway
 
@@ -12,8 +12,7 @@ SEND_THREAD_COUNT = 8
 logger = logging.getLogger(__name__)
 
 
-@dataclass(frozen=True)
-class Notification:
+class Notification(NamedTuple):
     push_token: str
     title: str
     body: str
@@ -36,18 +35,18 @@ class PushDispatcher:
     def unregister_device(self, device_id_hash: str) -> None:
         self._call_gateway("unregister", lambda gateway: gateway.unregister(device_id_hash))
 
-    def queue_notification(self, notification: Notification) -> None:
-        """Send `notification` in the background. A retry could deliver twice, so there is none."""
-
-        def send_notification(gateway: PushGateway) -> None:
-            data = {"slug": notification.slug}
-            gateway.send(notification.push_token, notification.title, notification.body, data)
-
-        self._executor.submit(self._call_gateway, "send", send_notification)
+    def queue_notifications(self, notifications: Iterable[Notification]) -> None:
+        """Send each one in the background. A retry could deliver twice, so there is none."""
+        for notification in notifications:
+            self._executor.submit(self._send_notification, notification)
 
     def close(self) -> None:
         """Wait until every queued notification is sent."""
         self._executor.shutdown()
+
+    def _send_notification(self, notification: Notification) -> None:
+        token, title, body, slug = notification
+        self._call_gateway("send", lambda gateway: gateway.send(token, title, body, {"slug": slug}))
 
     def _call_gateway(self, method_name: str, call: Callable[[PushGateway], None]) -> bool:
         if self._gateway is None:

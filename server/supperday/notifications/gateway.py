@@ -1,7 +1,8 @@
 from collections.abc import Mapping
-from typing import Protocol
+from typing import Protocol, runtime_checkable
 
 
+@runtime_checkable
 class PushGateway(Protocol):
     """A push service. Methods are called from several threads, may block, and raise on failure.
 
