@@ -26,3 +26,8 @@ def is_slug(value: str) -> bool:
 
 def is_record_id(value: str) -> bool:
     return RECORD_ID_PATTERN.fullmatch(value) is not None
+
+
+def quote_record_id(value: str) -> str:
+    """Format `value` for an error's `detail`. A malformed ID could be a misplaced token."""
+    return repr(value) if is_record_id(value) else f"<not {RECORD_ID_LENGTH} hex digits>"

@@ -11,8 +11,12 @@ from supperday.errors import InvalidValueError
 WHITE_SPACE_PATTERN = re.compile(r"[^\S\x1c-\x1f]+")
 FORBIDDEN_CATEGORIES = frozenset({"Cc", "Cs"})  # Control characters and surrogates.
 INVISIBLE_CATEGORIES = frozenset({"Cf", "Me", "Mn", "Zs"})  # Format, combining marks and spaces.
-# Hangul fillers and the blank Braille pattern are letters or symbols that draw nothing.
-BLANK_CHARACTERS = frozenset("\u115f\u1160\u2800\u3164\uffa0")
+# Characters of other categories that draw nothing.
+BLANK_CHARACTER_PATTERN = re.compile(
+    r"[\u115f\u1160\u3164\uffa0"  # Hangul fillers.
+    r"\u2800"  # The blank Braille pattern.
+    r"\u2065\ufff0-\ufff8\U000e0000-\U000e0fff]"  # Ranges reserved for invisible characters.
+)
 
 
 def normalize_text(text: str) -> str:
@@ -54,5 +58,5 @@ def create_text_validator(max_length: int, empty_message: str | None) -> AfterVa
 def _is_visible(character: str) -> bool:
     return (
         unicodedata.category(character) not in INVISIBLE_CATEGORIES
-        and character not in BLANK_CHARACTERS
+        and BLANK_CHARACTER_PATTERN.match(character) is None
     )

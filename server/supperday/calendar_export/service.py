@@ -25,6 +25,13 @@ class CalendarEntry:
     ends_at: datetime
 
 
+class LiteralText(icalendar.vText):
+    r"""Escapes every backslash. The base class turns the `\N` of `South\North` into a newline."""
+
+    def to_ical(self) -> bytes:
+        return rb"\\".join(icalendar.vText(part).to_ical() for part in self.split("\\"))
+
+
 def build_calendar_entry(event: Event, public_url: str) -> CalendarEntry:
     confirmed_date = require_confirmed_date(event)
     starts_at = compute_instant(confirmed_date, event.meet_time, event.tz).astimezone(UTC)
@@ -46,8 +53,8 @@ def render_calendar_file(entry: CalendarEntry, now: datetime) -> bytes:
     component.add("dtstamp", now)
     component.add("dtstart", entry.starts_at)
     component.add("dtend", entry.ends_at)
-    component.add("summary", entry.title)
-    component.add("location", entry.location)
+    component.add("summary", LiteralText(entry.title))
+    component.add("location", LiteralText(entry.location))
     component.add("url", entry.url)
     # Google Calendar ignores the URL property.
     component.add("description", entry.url)

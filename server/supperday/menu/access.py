@@ -4,7 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from supperday.errors import MenuOptionNotFoundError
-from supperday.identifiers import is_record_id
+from supperday.identifiers import is_record_id, quote_record_id
 from supperday.models import Event, MenuOption
 
 
@@ -25,4 +25,4 @@ def get_option(session: Session, event: Event, option_id: str) -> MenuOption:
 
 
 def _create_not_found_error(option_id: str) -> MenuOptionNotFoundError:
-    return MenuOptionNotFoundError(f"no menu option has id={option_id!a:.40}")
+    return MenuOptionNotFoundError(f"no menu option has id={quote_record_id(option_id)}")

@@ -6,7 +6,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from supperday.errors import InvalidTokenError, ResponseNotFoundError
-from supperday.identifiers import is_record_id
+from supperday.identifiers import is_record_id, quote_record_id
 from supperday.models import Event, Response
 from supperday.tokens import hash_token
 
@@ -60,4 +60,4 @@ def get_owned_response(
 
 
 def _create_not_found_error(response_id: str) -> ResponseNotFoundError:
-    return ResponseNotFoundError(f"no response has id={response_id!a:.40}")
+    return ResponseNotFoundError(f"no response has id={quote_record_id(response_id)}")
