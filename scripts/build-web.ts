@@ -1,0 +1,88 @@
+/** Bundles web/ and the artwork into the server's static directory. `--watch` keeps rebuilding. */
+import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { build, type BuildOptions, context, type Metafile, type Plugin } from 'esbuild';
+import { require as requireUncached } from 'tsx/cjs/api';
+
+const OUTPUT_DIRECTORY = 'server/supperday/web/static';
+const MANIFEST_PATH = path.join(OUTPUT_DIRECTORY, 'manifest.json');
+
+/** Lets a stylesheet import a `.css.ts` module, which exports its rules as `css`. */
+const generatedCssPlugin: Plugin = {
+  name: 'generated-css',
+  setup({ onLoad }) {
+    onLoad({ filter: /\.css\.ts$/ }, (file) => ({
+      contents: (requireUncached(file.path, __filename) as { css: string }).css,
+      loader: 'css',
+      watchFiles: [file.path, path.resolve('src/constants/theme.ts')],
+    }));
+  },
+};
+
+/** Inlines `url(ionicons:star)` as a data URL. */
+const iconPlugin: Plugin = {
+  name: 'ionicons',
+  setup({ onResolve, onLoad }) {
+    onResolve({ filter: /^ionicons:/ }, (file) => ({
+      path: `${file.path.replace('ionicons:', '')}.svg`,
+      namespace: 'ionicons',
+    }));
+    onLoad({ filter: /./, namespace: 'ionicons' }, (file) => ({
+      contents: readFileSync(`node_modules/ionicons/dist/svg/${file.path}`),
+      loader: 'dataurl',
+    }));
+  },
+};
+
+const manifestPlugin: Plugin = {
+  name: 'manifest',
+  setup({ onEnd }) {
+    onEnd(({ metafile }) => metafile && writeManifest(metafile));
+  },
+};
+
+/** Maps each entry point to its hashed file name, for the server's templates. */
+function writeManifest(metafile: Metafile): void {
+  const entries = Object.entries(metafile.outputs).flatMap(([outputPath, { entryPoint }]) =>
+    entryPoint ? [[entryPoint, path.basename(outputPath)]] : [],
+  );
+  const manifest = JSON.stringify(Object.fromEntries(entries), null, 2);
+  // The development server restarts on every write of this file.
+  if (!existsSync(MANIFEST_PATH) || readFileSync(MANIFEST_PATH, 'utf8') !== manifest) {
+    writeFileSync(`${MANIFEST_PATH}.tmp`, manifest);
+    renameSync(`${MANIFEST_PATH}.tmp`, MANIFEST_PATH);
+  }
+}
+
+// Files of earlier builds are kept, because a running server and open pages still refer to them.
+const options: BuildOptions = {
+  entryPoints: [
+    'web/main.ts',
+    'web/styles/index.css',
+    'assets/icon.svg',
+    'assets/icon.png',
+    'assets/covers/*',
+  ],
+  outdir: OUTPUT_DIRECTORY,
+  publicPath: '/static',
+  entryNames: '[name]-[hash]',
+  bundle: true,
+  minify: true,
+  format: 'esm',
+  target: ['chrome111', 'firefox121', 'safari16'],
+  loader: { '.png': 'copy', '.svg': 'copy', '.woff2': 'file' },
+  metafile: true,
+  logLevel: 'warning',
+  plugins: [generatedCssPlugin, iconPlugin, manifestPlugin],
+};
+
+async function buildWebPage(): Promise<void> {
+  if (process.argv.includes('--watch')) {
+    await (await context(options)).watch();
+  } else {
+    await build(options);
+  }
+}
+
+void buildWebPage();

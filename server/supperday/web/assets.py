@@ -1,0 +1,40 @@
+"""The output of `npm run build:web`. It is read on first use, so the API runs without it."""
+
+import json
+from functools import cache
+from pathlib import Path
+
+from fastapi import Response
+from fastapi.staticfiles import StaticFiles
+from starlette.types import Scope
+
+STATIC_DIRECTORY = Path(__file__).parent / "static"
+STATIC_URL_PATH = "/static"
+
+
+class ImmutableStaticFiles(StaticFiles):
+    """Serves files whose names hold a hash of their content."""
+
+    async def get_response(self, path: str, scope: Scope) -> Response:
+        reply = await super().get_response(path, scope)
+        reply.headers["Cache-Control"] = "public, max-age=31536000, immutable"
+        return reply
+
+
+def get_asset_path(source_path: str) -> str:
+    """Return the URL path of the file built from `source_path`, such as `assets/icon.svg`."""
+    return f"{STATIC_URL_PATH}/{_load_manifest()[source_path]}"
+
+
+@cache
+def load_stylesheet() -> str:
+    return (STATIC_DIRECTORY / _load_manifest()["web/styles/index.css"]).read_text("utf-8")
+
+
+@cache
+def _load_manifest() -> dict[str, str]:
+    manifest_path = STATIC_DIRECTORY / "manifest.json"
+    if not manifest_path.exists():
+        raise RuntimeError(f"{manifest_path} does not exist; run `npm run build:web`")
+    manifest: dict[str, str] = json.loads(manifest_path.read_bytes())
+    return manifest

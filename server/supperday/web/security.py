@@ -1,0 +1,48 @@
+"""The headers of every page, and the check against cross-site form posts."""
+
+import base64
+import hashlib
+from functools import cache
+
+from fastapi import Request
+
+from supperday.dependencies import PublicUrl
+from supperday.errors import InvalidTokenError
+from supperday.web.assets import load_stylesheet
+
+
+class CrossSiteRequestError(InvalidTokenError):
+    user_message = "That came from another site, so nothing was saved"
+
+
+async def require_same_origin(request: Request, public_url: PublicUrl) -> None:
+    """Refuse a post from another site. Browsers send `Origin` with every POST."""
+    origin = request.headers.get("origin")
+    if request.method != "POST" or origin is None or origin == public_url:
+        return
+    # Only hosts are compared, because a proxy that terminates TLS changes the scheme.
+    if origin.partition("://")[2] != request.url.netloc:
+        raise CrossSiteRequestError(f"origin={origin!a:.80} is not the origin of this server")
+
+
+@cache
+def build_security_headers() -> dict[str, str]:
+    stylesheet_hash = base64.b64encode(hashlib.sha256(load_stylesheet().encode()).digest()).decode()
+    policy = (
+        "default-src 'none'",
+        "script-src 'self'",
+        f"style-src 'sha256-{stylesheet_hash}'",
+        "img-src 'self' data:",
+        "font-src 'self'",
+        "connect-src 'self'",
+        "form-action 'self'",
+        "base-uri 'none'",
+        "frame-ancestors 'none'",
+    )
+    return {
+        "Content-Security-Policy": "; ".join(policy),
+        # `no-referrer` would make browsers send `Origin: null` with the page's own forms.
+        "Referrer-Policy": "same-origin",
+        "X-Content-Type-Options": "nosniff",
+        "X-Robots-Tag": "noindex",
+    }

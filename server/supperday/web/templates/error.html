@@ -1,0 +1,28 @@
+{% extends "base.html" %}
+{% from "macros.html" import icon %}
+{% set missing_event_hints = {
+  "event_not_found": ("search", "Check that you have the whole link, or ask the organiser to send it again."),
+  "event_removed": ("trash", "The organiser deleted it. Ask them if there’s a new plan."),
+} %}
+
+{% block title %}{{ message }}{% endblock %}
+
+{% block body %}
+{% if code in missing_event_hints %}
+{% set icon_name, hint = missing_event_hints[code] %}
+{# With this ID, it replaces an event page that is open. #}
+<main class="message-page" id="page">
+  <span class="icon-badge">{{ icon(icon_name) }}</span>
+  <h1 id="page-error">{{ message }}</h1>
+  <p>{{ hint }}</p>
+  <a class="button button-primary" href="/">About Supperday</a>
+</main>
+{% else %}
+<main class="message-page">
+  <span class="icon-badge">{{ icon("alert") }}</span>
+  <h1 id="page-error">{{ message }}</h1>
+  <p>Go back in your browser to keep what you typed.</p>
+  <a class="button button-primary" href="/e/{{ slug | urlencode }}">Open the event</a>
+</main>
+{% endif %}
+{% endblock %}

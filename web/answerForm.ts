@@ -1,0 +1,66 @@
+/** Set all, clearing an answer, the progress count and the notices of the answer form. */
+import { addDelegatedListener, getElement, setText } from './dom';
+import { addUpdateListener } from './morph';
+import { showError } from './snackbar';
+
+const RADIO_SELECTOR = '#answers input';
+const CLEAR_KEYS = new Set([' ', 'Backspace', 'Delete']);
+
+// A radio is already checked when its click event fires, so the previous state is kept here.
+let checkedRadios = new Set<HTMLInputElement>();
+let knownDateRange: string | undefined;
+
+export function setUpAnswerForm(): void {
+  addDelegatedListener('click', RADIO_SELECTOR, (radio: HTMLInputElement) => {
+    if (checkedRadios.has(radio)) {
+      setChecked([radio], () => false);
+    }
+  });
+  addDelegatedListener('keyup', RADIO_SELECTOR, (radio: HTMLInputElement, event) => {
+    if (radio.checked && CLEAR_KEYS.has(event.key)) {
+      event.preventDefault();
+      setChecked([radio], () => false);
+    }
+  });
+  addDelegatedListener('click', '.set-all button', (button: HTMLButtonElement) => {
+    setChecked(listRadios(), (radio) => radio.value === button.value);
+  });
+  addDelegatedListener('input', '#answer-form', updateForm);
+  addUpdateListener(updateForm);
+}
+
+function listRadios(): HTMLInputElement[] {
+  return [...document.querySelectorAll<HTMLInputElement>(RADIO_SELECTOR)];
+}
+
+function setChecked(
+  radios: HTMLInputElement[],
+  isChecked: (radio: HTMLInputElement) => boolean,
+): void {
+  for (const radio of radios) {
+    radio.checked = isChecked(radio);
+  }
+  getElement('#answers').dispatchEvent(new Event('input', { bubbles: true }));
+}
+
+function updateForm(): void {
+  const form = document.getElementById('answer-form');
+  if (!form) {
+    return;
+  }
+  checkedRadios = new Set(listRadios().filter((radio) => radio.checked));
+  setText(getElement('#answered-count'), String(checkedRadios.size));
+  getElement('#duplicate-name').hidden = !isNameTaken(getElement('#name'));
+
+  const { dateRange, datesChangedMessage = '' } = form.dataset;
+  if (knownDateRange !== undefined && dateRange !== knownDateRange) {
+    showError(datesChangedMessage);
+  }
+  knownDateRange = dateRange;
+}
+
+function isNameTaken(input: HTMLInputElement): boolean {
+  const otherNames: string[] = JSON.parse(input.dataset.otherNames ?? '[]');
+  const typedName = input.value.normalize().trim().replace(/\s+/g, ' ').toUpperCase();
+  return otherNames.some((name) => name.toUpperCase() === typedName);
+}

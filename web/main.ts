@@ -1,0 +1,26 @@
+/** The event page's script. The server's HTML and forms work without it. */
+import { setUpAnswerForm } from './answerForm';
+import { setUpCopyButtons } from './clipboard';
+import { setUpDialogs } from './dialog';
+import { setUpFieldErrors } from './fieldErrors';
+import { setUpForms } from './forms';
+import { setUpLiveUpdates } from './liveUpdates';
+import { setUpOfflineState } from './offline';
+import { setUpPrivateLinks } from './privateLink';
+import { loadDeferredGrid } from './refresh';
+import { setUpSnackbars } from './snackbar';
+import { localizeTimes } from './times';
+import { setUpTimeSettings } from './timeSettings';
+
+localizeTimes(document);
+setUpSnackbars();
+setUpDialogs();
+setUpForms();
+setUpFieldErrors();
+setUpAnswerForm();
+setUpTimeSettings();
+setUpCopyButtons();
+setUpOfflineState();
+setUpPrivateLinks();
+setUpLiveUpdates();
+loadDeferredGrid(document);

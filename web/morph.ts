@@ -1,0 +1,70 @@
+/** Merges server-rendered HTML into the page, keeping focus, scroll and unsent input. */
+import { Idiomorph } from 'idiomorph';
+
+// The viewer or the script sets these, so the server's HTML says nothing about them.
+const CLIENT_ATTRIBUTES = new Set(['open', 'aria-invalid']);
+
+const updateListeners: (() => void)[] = [];
+
+/** Runs `listener` now and after every update of the page. */
+export function addUpdateListener(listener: () => void): void {
+  updateListeners.push(listener);
+  listener();
+}
+
+export function notifyUpdateListeners(): void {
+  updateListeners.forEach((listener) => listener());
+}
+
+/** Updates the page from a fetched page or fragment. Elements are paired by ID. */
+export function applyContent(content: Document): void {
+  // The script reports this error in the snackbar.
+  content.querySelector('.event-page > #page-error')?.remove();
+  for (const next of content.querySelectorAll('#page, body > [data-revision]')) {
+    const current = document.getElementById(next.id);
+    if (current) {
+      Idiomorph.morph(current, next, { callbacks: { beforeNodeMorphed, beforeAttributeUpdated } });
+    }
+  }
+  if (content.getElementById('page')) {
+    document.title = content.title;
+  }
+  notifyUpdateListeners();
+}
+
+export function isStale(next: HTMLElement, current: HTMLElement): boolean {
+  return Number(next.dataset.revision) < Number(current.dataset.revision);
+}
+
+function beforeNodeMorphed(current: Node, next: Node): boolean {
+  if (!(current instanceof HTMLElement && next instanceof HTMLElement)) {
+    return true;
+  }
+  // A field's error belongs to this viewer's last submission, and a busy form awaits its own reply.
+  const isKept = current.matches('.field-error, form[aria-busy]');
+  if (isKept || isStale(next, current) || current.isEqualNode(next)) {
+    return false;
+  }
+  if (isField(current) && isField(next)) {
+    updateFieldDefaults(current, next);
+    return false;
+  }
+  return true;
+}
+
+function beforeAttributeUpdated(name: string): boolean {
+  return !CLIENT_ATTRIBUTES.has(name);
+}
+
+type Field = HTMLInputElement | HTMLTextAreaElement;
+
+function isField(element: HTMLElement): element is Field {
+  return element instanceof HTMLInputElement || element instanceof HTMLTextAreaElement;
+}
+
+/** A browser shows a new default only in a field that is unedited, or after its form is reset. */
+function updateFieldDefaults(current: Field, next: Field): void {
+  current.defaultValue = next.defaultValue;
+  current.toggleAttribute('checked', next.hasAttribute('checked'));
+  Object.assign(current.dataset, next.dataset);
+}

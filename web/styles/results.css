@@ -1,0 +1,53 @@
+.recommendation {
+  display: flex;
+  align-items: center;
+  gap: var(--space-medium);
+  padding: 14px var(--space-large);
+  border-radius: var(--radius-field);
+  background: var(--color-primary);
+  color: var(--color-on-primary-muted);
+  font: var(--font-caption);
+
+  strong {
+    display: block;
+    color: var(--color-on-primary);
+    font: var(--font-heading);
+  }
+
+  .icon {
+    font-size: 26px;
+  }
+
+  .icon-star {
+    color: var(--color-star);
+  }
+}
+
+.results-card > header {
+  margin-bottom: var(--space-medium);
+}
+
+.grid-hint {
+  margin-top: var(--space-medium);
+}
+
+#grid:not(:has(thead .event-day:not(:empty))) .event-day-hint {
+  display: none;
+}
+
+/* Draws the outline of a grid: rows and columns of the surface colour over a grey block. */
+.grid-skeleton {
+  height: 75vh;
+  border-radius: var(--radius-cell);
+  background:
+    repeating-linear-gradient(transparent 0 38px, var(--color-surface) 0 42px),
+    repeating-linear-gradient(90deg, transparent 0 44px, var(--color-surface) 0 48px),
+    var(--color-field);
+  animation: pulse 900ms ease-in-out infinite alternate;
+}
+
+@keyframes pulse {
+  to {
+    opacity: 0.5;
+  }
+}

@@ -1,0 +1,41 @@
+/** Shows the server's times in the viewer's zone and clock. */
+import { formatInstant, type InstantLabels, type TimeDisplay } from '@/utils/localTime';
+import { getZoneCity, resolveViewerZone } from '@/utils/timeZones';
+
+import { getEventZone } from './currentEvent';
+import { setText } from './dom';
+import { preferences } from './preferences';
+
+export const deviceZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+export function getTimeDisplay(root: Document = document): TimeDisplay {
+  const eventZone = getEventZone(root);
+  return {
+    eventZone,
+    viewerZone: resolveViewerZone(preferences.zone ?? deviceZone, eventZone),
+    is12HourClock: preferences.is12HourClock,
+  };
+}
+
+export function localizeTimes(root: Document): void {
+  const display = getTimeDisplay(root);
+  // Several elements show each instant, and a conversion between zones is slow.
+  const labelsByInstant = new Map<string, InstantLabels>();
+  for (const element of root.querySelectorAll<HTMLTimeElement>('time[data-pattern]')) {
+    const labels =
+      labelsByInstant.get(element.dateTime) ?? formatInstant(element.dateTime, display);
+    labelsByInstant.set(element.dateTime, labels);
+    setText(element, fillPattern(element.dataset.pattern ?? '', labels));
+  }
+  for (const element of root.querySelectorAll('[data-viewer-city]')) {
+    setText(element, getZoneCity(display.viewerZone));
+  }
+}
+
+/** `{day}, {time}` gives `Fri 22 Jan, 19:00`. */
+function fillPattern(pattern: string, labels: InstantLabels): string {
+  if (pattern.includes('{eventDay}') && labels.eventDay === null) {
+    return '';
+  }
+  return pattern.replace(/\{(\w+)\}/g, (_field, name: keyof InstantLabels) => labels[name] ?? '');
+}
