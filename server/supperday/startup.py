@@ -9,7 +9,7 @@ from limits.errors import ConfigurationError
 from limits.storage import RedisStorage
 from pydantic import ValidationError
 from sqlalchemy import Engine
-from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import ArgumentError, DBAPIError
 
 from supperday.config import ENVIRONMENT_PREFIX, Settings
 from supperday.database import create_database_engine
@@ -57,9 +57,9 @@ def connect_database(database_url: str) -> Engine:
             revision = MigrationContext.configure(connection).get_current_revision()
     except ModuleNotFoundError:
         raise StartupError(
-            "SUPPERDAY_DATABASE_URL needs a package: run `poetry install --with postgresql`"
+            "SUPPERDAY_DATABASE_URL needs the Poetry group `postgresql`, which is not installed"
         ) from None
-    except ValueError:
+    except ArgumentError:
         raise StartupError("SUPPERDAY_DATABASE_URL is invalid: it cannot be parsed") from None
     except DBAPIError as error:
         raise StartupError(f"SUPPERDAY_DATABASE_URL cannot be opened: {error.orig}") from None
@@ -79,7 +79,7 @@ def require_redis(redis_url: str) -> None:
         storage = RedisStorage(redis_url, socket_timeout=REDIS_TIMEOUT)
     except ConfigurationError:
         raise StartupError(
-            "SUPPERDAY_REDIS_URL needs a package: run `poetry install --with redis`"
+            "SUPPERDAY_REDIS_URL needs the Poetry group `redis`, which is not installed"
         ) from None
     if not storage.check():
         raise StartupError("SUPPERDAY_REDIS_URL cannot be opened: Redis does not answer PING")

@@ -7,6 +7,7 @@ from supperday.main import create_app
 from tests.databases import create_temporary_database
 from tests.fakes import FakeClock
 from tests.migrations import migrate_database
+from tests.servers import run_server_thread
 
 
 @pytest.fixture(scope="session")
@@ -51,3 +52,14 @@ def app(settings, clock):
 def client(app):
     with TestClient(app) as client:
         yield client
+
+
+@pytest.fixture
+def server_url(app):
+    with run_server_thread(app) as url:
+        yield url
+
+
+@pytest.fixture
+def anyio_backend():
+    return "asyncio"

@@ -1,12 +1,13 @@
 """The text of the confirmation notice and the daily reminder."""
 
 from collections.abc import Sequence
-from datetime import date, datetime
+from datetime import datetime
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
 from supperday.models import Device, Event, Role
 from supperday.notifications.dispatcher import Notification
+from supperday.web.formatting import format_day
 
 # A lock screen shows four lines. The fourth counts the events that are not named.
 MAX_NAMED_EVENT_COUNT = 3
@@ -25,7 +26,7 @@ def build_notice(device: Device, event: Event, starts_at: datetime) -> Notificat
     return Notification(
         push_token=device.push_token,
         title=f"{event.title} is confirmed",
-        body=f"{_format_day(local_start)} at {time_text} · {event.place}",
+        body=f"{format_day(local_start)}, {time_text} at {event.place}",
         slug=event.slug,
     )
 
@@ -46,13 +47,9 @@ def build_reminder(device: Device, pending_events: Sequence[PendingEvent]) -> No
 
 
 def _format_reminder_line(event: Event, role: Role) -> str:
-    action = "Confirm a date" if role == "organizer" else "Pick your dates"
-    deadline = f" (reply by {_format_day(event.reply_by_date)})" if event.reply_by_date else ""
-    return f"{action} for {event.title}{deadline}"
-
-
-def _format_day(day: date) -> str:
-    return f"{day:%a} {day.day} {day:%b}"
+    action = "Confirm a date for" if role == "organizer" else "Answer"
+    deadline = f" (reply by {format_day(event.reply_by_date)})" if event.reply_by_date else ""
+    return f"{action} {event.title}{deadline}"
 
 
 def _format_time(time: datetime, is_12_hour_clock: bool) -> str:

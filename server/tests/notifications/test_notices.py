@@ -22,7 +22,7 @@ def test_confirm_sends_one_notice_to_a_participant(client, event, collect_notice
         SentMessage(
             token="push-token",
             title="Team dinner is confirmed",
-            body="Thu 10 Jun at 19:00 · Harbour Grill",
+            body="Thu 10 Jun, 19:00 at Harbour Grill",
             data={"slug": event.slug},
         )
     ]
@@ -31,10 +31,10 @@ def test_confirm_sends_one_notice_to_a_participant(client, event, collect_notice
 @pytest.mark.parametrize(
     ("tz", "is_12_hour_clock", "expected_time"),
     [
-        ("America/New_York", False, "Thu 10 Jun at 13:00"),
-        ("America/New_York", True, "Thu 10 Jun at 1:00 pm"),
-        ("Asia/Tokyo", False, "Fri 11 Jun at 02:00"),
-        ("Asia/Bangkok", True, "Fri 11 Jun at 12:00 am"),
+        ("America/New_York", False, "Thu 10 Jun, 13:00"),
+        ("America/New_York", True, "Thu 10 Jun, 1:00 pm"),
+        ("Asia/Tokyo", False, "Fri 11 Jun, 02:00"),
+        ("Asia/Bangkok", True, "Fri 11 Jun, 12:00 am"),
     ],
 )
 def test_notice_uses_the_zone_and_clock_format_of_the_device(
@@ -44,7 +44,7 @@ def test_notice_uses_the_zone_and_clock_format_of_the_device(
 
     [notice] = collect_notices(confirm_event, event)
 
-    assert notice.body == f"{expected_time} · Harbour Grill"
+    assert notice.body == f"{expected_time} at Harbour Grill"
 
 
 def test_confirm_notifies_a_device_that_answered_since_it_registered(
@@ -92,9 +92,9 @@ def test_confirm_does_not_notify_an_unregistered_device(client, event, collect_n
     ("changes", "expected_bodies"),
     [
         ({}, []),
-        ({"confirmedDate": "2027-06-11"}, ["Fri 11 Jun at 19:00 · Harbour Grill"]),
-        ({"meetTime": "20:30"}, ["Thu 10 Jun at 20:30 · Harbour Grill"]),
-        ({"tz": "Europe/London"}, ["Thu 10 Jun at 20:00 · Harbour Grill"]),
+        ({"confirmedDate": "2027-06-11"}, ["Fri 11 Jun, 19:00 at Harbour Grill"]),
+        ({"meetTime": "20:30"}, ["Thu 10 Jun, 20:30 at Harbour Grill"]),
+        ({"tz": "Europe/London"}, ["Thu 10 Jun, 20:00 at Harbour Grill"]),
     ],
 )
 def test_reconfirm_notifies_only_of_a_different_instant(
@@ -111,7 +111,7 @@ def test_reconfirm_notifies_only_of_a_different_instant(
 def test_changing_the_place_sends_a_new_notice(announced_event, collect_notices):
     [notice] = collect_notices(update_event, announced_event, place="Luigi’s")
 
-    assert notice.body == "Thu 10 Jun at 19:00 · Luigi’s"
+    assert notice.body == "Thu 10 Jun, 19:00 at Luigi’s"
 
 
 def test_retrying_creation_with_another_place_sends_a_new_notice(announced_event, collect_notices):

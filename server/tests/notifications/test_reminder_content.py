@@ -13,7 +13,7 @@ def test_job_reminds_a_participant_who_has_not_answered(client, event, run_remin
         SentMessage(
             token="push-token",
             title="A plan is waiting for you",
-            body="Pick your dates for Team dinner",
+            body="Answer Team dinner",
             data={"slug": event.slug},
         )
     ]
@@ -32,7 +32,7 @@ def test_reminder_names_the_reply_by_date(client, run_reminder_job):
 
     [reminder] = run_reminder_job()
 
-    assert reminder.body == "Pick your dates for Team dinner (reply by Tue 8 Jun)"
+    assert reminder.body == "Answer Team dinner (reply by Tue 8 Jun)"
 
 
 def test_reminder_names_three_events_and_counts_the_rest(client, run_reminder_job):
@@ -42,9 +42,9 @@ def test_reminder_names_three_events_and_counts_the_rest(client, run_reminder_jo
 
     assert [reminder.title, *reminder.body.splitlines()] == [
         "5 plans are waiting for you",
-        "Pick your dates for A",
-        "Pick your dates for B",
-        "Pick your dates for C",
+        "Answer A",
+        "Answer B",
+        "Answer C",
         "and 2 more",
     ]
 
