@@ -29,7 +29,8 @@ export const lightColors = {
   backdrop: '#00000073',
   onCover: '#FFFFFF',
   onCoverSurface: '#FFFFFF33',
-  coverScrim: '#000000D9',
+  coverScrim: '#00000099',
+  coverScrimDark: '#000000D9',
   coverScrimClear: '#00000000',
   qrCode: '#1C1C1E',
   qrCodeSurface: '#FFFFFF',
@@ -118,6 +119,7 @@ export const typography = {
   detail: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 18 },
   captionStrong: { fontFamily: fonts.bold, fontSize: 13, lineHeight: 17 },
   caption: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 17 },
+  tiny: { fontFamily: fonts.bold, fontSize: 11, lineHeight: 13 },
 };
 
 export const radii = { card: 24, field: 16, cell: 10, full: 999 };

@@ -5,12 +5,12 @@ export function isNamedZone(zone: string | null | undefined): zone is string {
   return typeof zone === 'string' && /^[A-Za-z]/.test(zone) && IANAZone.create(zone).isValid;
 }
 
-/** Returns the zone in which times are shown: the device's, or the event's if that is unusable. */
+/** Returns the zone in which times are shown: `deviceZone`, unless it is unusable. */
 export function resolveViewerZone(
   deviceZone: string | null | undefined,
-  eventZone: string,
+  fallbackZone: string,
 ): string {
-  return isNamedZone(deviceZone) ? deviceZone : eventZone;
+  return isNamedZone(deviceZone) ? deviceZone : fallbackZone;
 }
 
 // Browsers and phones still report these zones by their former names.

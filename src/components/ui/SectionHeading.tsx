@@ -1,0 +1,37 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+interface SectionHeadingProps extends PropsWithChildren {
+  title: string;
+  caption?: string;
+}
+
+const MIN_TEXT_WIDTH = 130;
+
+/** Its child is a control, shown at the trailing edge. */
+export function SectionHeading({ title, caption, children }: SectionHeadingProps): ReactNode {
+  // With large text, the control wraps below the heading.
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
+  return (
+    <Row wrap>
+      <Column style={[styles.text, { flexBasis }]}>
+        <Text variant="subheading" role="heading">
+          {title}
+        </Text>
+        {caption && (
+          <Text variant="caption" color="textMuted">
+            {caption}
+          </Text>
+        )}
+      </Column>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexGrow: 1, flexShrink: 1 },
+});

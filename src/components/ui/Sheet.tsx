@@ -1,0 +1,125 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetView,
+} from '@gorhom/bottom-sheet';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { Keyboard, Modal, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, spacing } from '@/constants/theme';
+import { useTheme } from '@/context/ThemeContext';
+
+import { IconButton } from './IconButton';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+export interface SheetControls {
+  isOpen: boolean;
+  onClose(): void;
+}
+
+interface SheetProps extends SheetControls, PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  /** For a searchable list, whose height must not follow its results. */
+  isFullHeight?: boolean;
+}
+
+// The handle, and a strip of the screen behind the sheet.
+const TOP_CLEARANCE = 48;
+
+/** A bottom sheet as tall as its content. A scroll view among its children shrinks to fit. */
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  subtitle,
+  isFullHeight = false,
+  children,
+}: SheetProps): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const maxHeight = useSafeAreaFrame().height - insets.top - TOP_CLEARANCE;
+  const paddingBottom = Math.max(insets.bottom, spacing.large);
+
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+    }
+  }, [isOpen]);
+
+  // The Modal confines screen readers to the sheet and takes Android's Back before the navigator.
+  return (
+    <Modal
+      visible={isOpen}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView onAccessibilityEscape={onClose}>
+        <BottomSheet
+          // By default the sheet is one accessibility element, which hides its content.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          enableContentPanningGesture={false}
+          backdropComponent={Backdrop}
+          backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
+          handleIndicatorStyle={[styles.handle, { backgroundColor: colors.track }]}
+          onClose={onClose}
+        >
+          <BottomSheetView>
+            <Column
+              gap="medium"
+              style={[
+                styles.content,
+                { maxHeight, paddingBottom },
+                isFullHeight && { height: maxHeight },
+              ]}
+            >
+              <Row>
+                <Column fill gap="tiny">
+                  <Text variant="title" role="heading" maxFontSizeMultiplier={1.5}>
+                    {title}
+                  </Text>
+                  {subtitle && (
+                    <Text variant="detail" color="textMuted" maxFontSizeMultiplier={1.5}>
+                      {subtitle}
+                    </Text>
+                  )}
+                </Column>
+                <IconButton icon="close" label="Close sheet" variant="field" onPress={onClose} />
+              </Row>
+              {children}
+            </Column>
+          </BottomSheetView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function Backdrop({ style, ...props }: BottomSheetBackdropProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <BottomSheetBackdrop
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[style, { backgroundColor: colors.backdrop }]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { borderRadius: radii.card },
+  handle: { width: 38 },
+  content: { paddingHorizontal: spacing.gutter },
+});

@@ -1,0 +1,54 @@
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  useCallback,
+  useState,
+} from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { Dialog, type DialogContent } from '@/components/ui/Dialog';
+
+import { useRequiredContext } from './useRequiredContext';
+
+/** Resolves to true if the person confirms. */
+type ShowDialog = (content: DialogContent) => Promise<boolean>;
+
+interface QueuedDialog {
+  content: DialogContent;
+  resolve(isConfirmed: boolean): void;
+}
+
+const DialogContext = createContext<ShowDialog | null>(null);
+
+export function DialogProvider({ children }: PropsWithChildren): ReactNode {
+  const [[dialog], setQueue] = useState<QueuedDialog[]>([]);
+
+  const showDialog = useCallback<ShowDialog>((content) => {
+    Keyboard.dismiss();
+    return new Promise((resolve) => setQueue((queue) => [...queue, { content, resolve }]));
+  }, []);
+
+  function closeDialog(isConfirmed: boolean): void {
+    dialog?.resolve(isConfirmed);
+    setQueue((queue) => queue.filter((queuedDialog) => queuedDialog !== dialog));
+  }
+
+  return (
+    <DialogContext value={showDialog}>
+      {/* Flattening or unflattening this view would reattach every native screen inside it. */}
+      <View style={styles.content} aria-hidden={dialog !== undefined} collapsable={false}>
+        {children}
+      </View>
+      {dialog && <Dialog {...dialog.content} onClose={closeDialog} />}
+    </DialogContext>
+  );
+}
+
+export function useDialog(): ShowDialog {
+  return useRequiredContext(DialogContext, 'DialogContext');
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

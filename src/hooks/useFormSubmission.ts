@@ -1,0 +1,81 @@
+import {
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+  useFormState,
+} from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { useDevice } from '@/context/DeviceContext';
+import { useSnackbar } from '@/context/SnackbarContext';
+import type { ErrorBody } from '@/services/api/generated';
+
+import { useAppNavigation } from './useAppNavigation';
+import { useDiscardPrompt } from './useDiscardPrompt';
+import { useRequest } from './useRequest';
+
+interface SubmissionOptions<Values, Result> {
+  /** Runs after validation. Resolving to false cancels the submission. */
+  confirmValues?(values: Values): Promise<boolean>;
+  saveValues(values: Values): Promise<Result>;
+  /** Leaves the screen. It is not called if the person has already left. */
+  onSaved(result: Result): void;
+  onDiscarded?(): void;
+  /** A read-only form closes without a prompt. */
+  isReadOnly?: boolean;
+}
+
+export interface FormSubmission {
+  submitForm(): Promise<void>;
+  isSaving: boolean;
+}
+
+/** `resetOptions` with which a refetch updates only the fields that the person has not edited. */
+export const KEEP_EDITS = { keepDirtyValues: true, keepDirty: true };
+
+/** Saves a form, shows the server's errors beside its fields, and asks before edits are discarded. */
+export function useFormSubmission<Values extends FieldValues, Result>(
+  form: UseFormReturn<Values>,
+  {
+    confirmValues,
+    saveValues,
+    onSaved,
+    onDiscarded,
+    isReadOnly = false,
+  }: SubmissionOptions<Values, Result>,
+): FormSubmission {
+  const navigation = useAppNavigation();
+  const showSnackbar = useSnackbar();
+  const { haptics } = useDevice();
+  const { runRequest, isPending } = useRequest();
+  const { isDirty } = useFormState({ control: form.control });
+  const { skipPrompt } = useDiscardPrompt(isDirty && !isReadOnly, onDiscarded);
+
+  function showRefusal({ fieldErrors, userMessage }: ErrorBody): void {
+    const errors = Object.entries(fieldErrors ?? {}).filter(([name]) => name in form.getValues());
+    errors.forEach(([name, message]) => form.setError(name as FieldPath<Values>, { message }));
+    if (errors.length === 0) {
+      showSnackbar({ message: userMessage });
+    }
+  }
+
+  async function saveAndLeave(values: Values): Promise<void> {
+    Keyboard.dismiss();
+    const result = await saveValues(values);
+    skipPrompt();
+    haptics.playSuccess();
+    if (navigation.isFocused()) {
+      onSaved(result);
+    }
+  }
+
+  async function submitForm(): Promise<void> {
+    await form.handleSubmit(async (values) => {
+      if (!confirmValues || (await confirmValues(values))) {
+        await runRequest(() => saveAndLeave(values), showRefusal);
+      }
+    })();
+  }
+
+  return { submitForm, isSaving: isPending };
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import { EventLoader } from '@/components/EventLoader';
+import type { ScreenProps } from '@/constants/routes';
+
+import { ConfirmedEvent } from './ConfirmedEvent';
+import { OpenEvent } from './OpenEvent';
+
+export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {
+  return (
+    <EventLoader slug={route.params.slug} skeletonHeights={[76, 68, 80, 160]}>
+      {(data) =>
+        data.confirmedDate ? (
+          <ConfirmedEvent data={data} confirmedDate={data.confirmedDate} />
+        ) : (
+          <OpenEvent data={data} />
+        )
+      }
+    </EventLoader>
+  );
+}

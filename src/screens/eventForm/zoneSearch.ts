@@ -1,0 +1,45 @@
+import { rawTimeZones } from '@vvo/tzdb';
+
+import { normalizeText } from '@/utils/text';
+import { getZoneCity } from '@/utils/timeZones';
+
+export interface ZoneOption {
+  name: string;
+  city: string;
+  description: string;
+}
+
+// The database lists only the zones of countries.
+const UTC_ZONE = {
+  name: 'UTC',
+  countryName: 'Worldwide',
+  alternativeName: 'Coordinated Universal Time',
+  abbreviation: 'UTC',
+  mainCities: [],
+  group: [],
+};
+
+const ZONES = [...rawTimeZones, UTC_ZONE]
+  .map(({ name, countryName, alternativeName, abbreviation, mainCities, group }) => ({
+    name,
+    city: getZoneCity(name),
+    description: `${countryName} · ${alternativeName}`,
+    keywords: [name, countryName, alternativeName, abbreviation, ...mainCities, ...group].join(' '),
+  }))
+  .sort((first, second) => (first.city < second.city ? -1 : 1));
+
+/** Matches each word of `query` against cities, countries and zone names, ignoring accents. */
+export function searchZones(query: string): ZoneOption[] {
+  const searchKey = getSearchKey(query);
+  const matches = ZONES.filter((zone) => {
+    const keywords = ` ${getSearchKey(zone.keywords)}`;
+    return searchKey.split(' ').every((word) => keywords.includes(` ${word}`));
+  });
+  const cityMatches = matches.filter((zone) => getSearchKey(zone.city).startsWith(searchKey));
+  return [...new Set([...cityMatches, ...matches])];
+}
+
+function getSearchKey(text: string): string {
+  const unaccentedText = text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+  return normalizeText(unaccentedText.replace(/[/_,-]/g, ' ')).toLowerCase();
+}

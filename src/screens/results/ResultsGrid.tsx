@@ -1,0 +1,81 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactNode, useMemo, useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+
+import type { EventData } from '@/hooks/useEventData';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+
+import { DateHeaderRow } from './DateHeaderRow';
+import { computeColumnWidths, type GridLayout, ROW_HEIGHT } from './gridLayout';
+import { ResponseRow } from './ResponseRow';
+import { TallyRows } from './TallyRows';
+
+interface ResultsGridProps {
+  data: EventData;
+  width: number;
+  onSelectDate(date: string): void;
+}
+
+/**
+ * A table whose names, dates and footer stay in view.
+ *
+ * The horizontal scroll view supplies the gesture and its offset. The table inside it is moved by
+ * that offset, so it stays still, and each row moves its date cells back. The list therefore stays
+ * as wide as the screen, with its refresh spinner and scroll bar in view.
+ */
+export function ResultsGrid({ data, width, onSelectDate }: ResultsGridProps): ReactNode {
+  const { dates, results, ownResponse } = data;
+  const pullToRefresh = usePullToRefresh();
+  const [scrollOffset] = useState(() => new Animated.Value(0));
+  const layout = useMemo<GridLayout>(
+    () => ({
+      ...computeColumnWidths(width, dates.length),
+      columnOffset: Animated.multiply(scrollOffset, -1),
+    }),
+    [width, dates.length, scrollOffset],
+  );
+
+  return (
+    <Animated.ScrollView
+      horizontal
+      bounces={false}
+      overScrollMode="never"
+      scrollEventThrottle={1}
+      style={styles.scrollView}
+      contentContainerStyle={{ width: layout.nameWidth + layout.columnsWidth }}
+      onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollOffset } } }], {
+        useNativeDriver: true,
+      })}
+    >
+      <Animated.View
+        role="table"
+        aria-label="Answers by person and date"
+        style={{ width, transform: [{ translateX: scrollOffset }] }}
+      >
+        <DateHeaderRow layout={layout} dates={dates} onSelectDate={onSelectDate} />
+        {/* As tall as its rows, until the screen is full. */}
+        <View style={[styles.rows, { height: results.responses.length * ROW_HEIGHT }]}>
+          <FlashList
+            data={results.responses}
+            keyExtractor={(response) => response.id}
+            renderItem={({ item: response }) => (
+              <ResponseRow
+                layout={layout}
+                dates={dates}
+                response={response}
+                isOwnResponse={response.id === ownResponse?.id}
+              />
+            )}
+            {...pullToRefresh}
+          />
+        </View>
+        <TallyRows layout={layout} dates={dates} />
+      </Animated.View>
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0 },
+  rows: { flexShrink: 1 },
+});

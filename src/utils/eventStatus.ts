@@ -1,0 +1,31 @@
+import type { EventDetails } from '@/services/api/generated';
+
+import { formatDate } from './calendarDates';
+
+/** The reason shown beside a write that an expired event would refuse. */
+export const EXPIRED_NOTE = 'This event’s dates have passed';
+
+/** An event whose dates passed unconfirmed. It refuses every write except Delete event and Leave. */
+export function isEventExpired(event: EventDetails): boolean {
+  return event.status === 'open' && event.isPast;
+}
+
+export function isAcceptingAnswers(event: EventDetails): boolean {
+  return event.status === 'open' && !event.isPast;
+}
+
+/** A full event still accepts changes to an existing response. */
+export function canAnswer(event: EventDetails, hasAnswered: boolean): boolean {
+  return isAcceptingAnswers(event) && (hasAnswered || !event.isFull);
+}
+
+/** `Reply by Fri 15 Jan`, or null if there is no such date or answers have closed. */
+export function formatReplyBy(event: EventDetails): string | null {
+  return event.replyByDate && isAcceptingAnswers(event)
+    ? `Reply by ${formatDate(event.replyByDate)}`
+    : null;
+}
+
+export function getAnswerActionLabel(hasAnswered: boolean): string {
+  return hasAnswered ? 'Edit my answers' : 'Add my answers';
+}
