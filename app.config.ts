@@ -5,17 +5,19 @@ import { version } from './package.json';
 const APP_ID = 'app.supperday.mobile';
 const ICON_BACKGROUND_COLOR = '#2F6B55';
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+const isHttpsApi = apiUrl.startsWith('https://');
 const isReleaseBuild = process.env.EAS_BUILD_PROFILE
   ? process.env.EAS_BUILD_PROFILE !== 'development'
   : process.env.NODE_ENV === 'production';
 
-if (isReleaseBuild && !apiUrl) {
-  throw new Error('EXPO_PUBLIC_API_URL must be set to the server’s origin for a release build');
+// Both operating systems block plain HTTP in a release build.
+if (isReleaseBuild && !isHttpsApi) {
+  throw new Error(`A release build needs an HTTPS origin in EXPO_PUBLIC_API_URL, got "${apiUrl}"`);
 }
 
 // Share links are on the server's host. The operating systems verify only HTTPS links.
-const linkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).hostname] : [];
+const linkHosts = isHttpsApi ? [new URL(apiUrl).hostname] : [];
 
 const config: ExpoConfig = {
   name: 'Supperday',
@@ -44,16 +46,21 @@ const config: ExpoConfig = {
       data: { scheme: 'https', host, pathPrefix: '/e/' },
     })),
     permissions: [
+      'android.permission.ACCESS_NETWORK_STATE', // The offline bar.
+      'android.permission.INTERNET', // The server.
       'android.permission.POST_NOTIFICATIONS', // The daily reminder and the confirmation notice.
       'android.permission.READ_CALENDAR', // Check my calendar, and updating the event's entry.
+      'android.permission.RECEIVE_BOOT_COMPLETED', // Rescheduling reminders after a restart.
       'android.permission.WRITE_CALENDAR', // Add to calendar.
     ],
     // Libraries declare these, and the app uses none of them.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
+      'android.permission.VIBRATE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
@@ -67,6 +74,8 @@ const config: ExpoConfig = {
         remindersPermission: false,
       },
     ],
+    // The app is in English. Android would mirror it on a phone set to a right-to-left language.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: ICON_BACKGROUND_COLOR },

@@ -11,7 +11,13 @@ export interface LinksAdapter {
 
 export const links: LinksAdapter = {
   subscribeToUrls(listener) {
-    void Linking.getInitialURL().then((url) => url && listener(url));
+    // Unlike getInitialURL, this includes a link that arrived while the app was loading. When
+    // Android restores a killed app for a new link, getInitialURL returns the previous one.
+    const launchUrl = Linking.getLinkingURL();
+    if (launchUrl) {
+      Linking.clearInitialURL();
+      listener(launchUrl);
+    }
     const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
     return () => subscription.remove();
   },

@@ -7,7 +7,7 @@ export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 export interface NotificationsAdapter {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
-  /** Resolves to null if this build or phone has no push service. */
+  /** Resolves to null if this build or phone has no push service, or cannot reach it. */
   getPushToken(): Promise<string | null>;
   /** Cancels every scheduled reminder, and schedules `reminders`. */
   replaceReminders(reminders: Reminder[]): Promise<void>;
@@ -15,6 +15,9 @@ export interface NotificationsAdapter {
   /** Reports the slug of the notification that launched the app, and then of each one tapped. */
   subscribeToTaps(listener: (slug: string) => void): () => void;
 }
+
+// iOS settles the request only once it reaches its push service, which can be never.
+export const PUSH_TOKEN_TIMEOUT_MS = 10_000;
 
 const CHANNEL_NAMES = { reminders: 'Daily reminder', confirmations: 'Confirmed dates' };
 
@@ -39,11 +42,14 @@ export const notifications: NotificationsAdapter = {
   },
 
   getPushToken() {
-    // This rejects on Android unless the build has a Firebase configuration.
-    return Notifications.getDevicePushTokenAsync().then(
-      (token) => String(token.data),
-      () => null,
-    );
+    return new Promise((resolve) => {
+      const timer = setTimeout(() => resolve(null), PUSH_TOKEN_TIMEOUT_MS);
+      Notifications.getDevicePushTokenAsync()
+        .then((token) => resolve(String(token.data)))
+        // Android rejects unless the build has a Firebase configuration.
+        .catch(() => resolve(null))
+        .finally(() => clearTimeout(timer));
+    });
   },
 
   async replaceReminders(reminders) {
@@ -72,7 +78,7 @@ export const notifications: NotificationsAdapter = {
 
   subscribeToTaps(listener) {
     function handleResponse(response: Notifications.NotificationResponse | null): void {
-      const slug = response?.notification.request.content.data?.slug;
+      const slug = response && getSlug(response.notification.request);
       if (typeof slug === 'string') {
         Notifications.clearLastNotificationResponse();
         listener(slug);
@@ -91,6 +97,12 @@ async function createChannel(channelId: keyof typeof CHANNEL_NAMES): Promise<str
     importance: Notifications.AndroidImportance.DEFAULT,
   });
   return channelId;
+}
+
+function getSlug({ content, trigger }: Notifications.NotificationRequest): unknown {
+  // On iOS, the custom keys of a remote notification are only in its trigger.
+  const payload = trigger && 'payload' in trigger ? trigger.payload : undefined;
+  return content.data?.slug ?? payload?.slug;
 }
 
 function convertPermission(

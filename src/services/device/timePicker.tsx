@@ -19,8 +19,8 @@ export interface TimePickerAdapter {
   Picker: ComponentType<TimePickerProps>;
 }
 
-// No zone skips or repeats an hour on this date, so every time of day exists.
-const REFERENCE_DATE = '2025-01-15';
+// In the local zone, a clock change skips an hour, and Hermes keeps its offset after a zone change.
+const PICKER_ZONE = 'UTC';
 
 export const timePicker: TimePickerAdapter =
   Platform.OS === 'android'
@@ -33,6 +33,7 @@ function AndroidTimePicker({ value, is12HourClock, onChange, onDismiss }: TimePi
     DateTimePickerAndroid.open({
       mode: 'time',
       value: parseTime(value),
+      timeZoneName: PICKER_ZONE,
       is24Hour: !is12HourClock,
       onValueChange: (_event, date) => onChange(formatTime(date)),
       onDismiss,
@@ -48,6 +49,7 @@ function IosTimePicker({ value, is12HourClock, onChange }: TimePickerProps): Rea
       mode="time"
       display="spinner"
       value={parseTime(value)}
+      timeZoneName={PICKER_ZONE}
       // On iOS only the locale selects the clock format.
       locale={is12HourClock ? 'en-US' : 'en-GB'}
       onValueChange={(_event, date) => onChange(formatTime(date))}
@@ -56,9 +58,9 @@ function IosTimePicker({ value, is12HourClock, onChange }: TimePickerProps): Rea
 }
 
 function parseTime(time: string): Date {
-  return DateTime.fromISO(`${REFERENCE_DATE}T${time}`).toJSDate();
+  return DateTime.fromISO(time, { zone: PICKER_ZONE }).toJSDate();
 }
 
 function formatTime(date: Date): string {
-  return formatClockTime(DateTime.fromJSDate(date), false);
+  return formatClockTime(DateTime.fromJSDate(date, { zone: PICKER_ZONE }), false);
 }
