@@ -11,7 +11,7 @@ import { COMPACT_FONT_SCALE, Text } from './ui/Text';
 
 export function OrganizerPill({ data }: { data: EventData }): ReactNode {
   return (
-    <Card accessible gap="small" style={styles.pill}>
+    <Card isRaised accessible gap="small" style={styles.pill}>
       <Avatar name={data.event.organizerName} />
       <Column style={styles.text}>
         <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexShrink: 1,
     padding: 6,
-    paddingRight: spacing.large,
+    paddingRight: spacing.medium,
     borderRadius: radii.full,
   },
   text: { flexShrink: 1 },

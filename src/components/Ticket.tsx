@@ -29,7 +29,7 @@ export function Ticket({ coverId, title, subtitle, children }: TicketProps): Rea
         <Cover coverId={coverId} style={StyleSheet.absoluteFill} />
         <LinearGradient colors={[colors.coverScrimClear, colors.coverScrim]} style={styles.scrim} />
         <LinearGradient colors={[colors.coverScrim, colors.coverScrimDark]} style={styles.caption}>
-          <Text variant="display" color="onCover" role="heading" maxFontSizeMultiplier={1.5}>
+          <Text variant="display" color="onCover" role="heading">
             {title}
           </Text>
           <Text variant="label" color="onCover">

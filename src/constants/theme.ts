@@ -10,6 +10,7 @@ export const lightColors = {
   primaryTrack: '#48484C',
   background: '#F2F2F7',
   surface: '#FFFFFF',
+  surfaceRaised: '#FFFFFF',
   surfaceTranslucent: '#FFFFFFE6',
   field: '#F2F2F7',
   border: '#E5E5EA',
@@ -50,6 +51,7 @@ export const darkColors: Colors = {
   primaryTrack: '#C9C9CF',
   background: '#111213',
   surface: '#1F2022',
+  surfaceRaised: '#2C2D30',
   surfaceTranslucent: '#2C2D30EB',
   field: '#2C2D30',
   border: '#3A3B3F',
@@ -126,7 +128,7 @@ export const radii = { card: 24, field: 16, cell: 10, full: 999 };
 
 export const spacing = { tiny: 4, small: 8, medium: 12, large: 16, gutter: 20, section: 24 };
 
-export const sizes = { control: 52, compact: 44, row: 54, tabBar: 68 };
+export const sizes = { control: 52, compact: 44, row: 54, header: 64, tabBar: 68 };
 
 export const shadows = {
   card: '0 4px 12px rgba(0, 0, 0, 0.08)',

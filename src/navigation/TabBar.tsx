@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   blur: { borderRadius: sizes.tabBar / 2, overflow: 'hidden' },
   tabs: { flexDirection: 'row', height: sizes.tabBar, padding: spacing.small },
   tab: {
-    flex: 1,
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

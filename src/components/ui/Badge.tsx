@@ -6,7 +6,7 @@ import { useTheme } from '@/context/ThemeContext';
 
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
-import { Text } from './Text';
+import { CONTROL_FONT_SCALE, Text } from './Text';
 import { type Tone, TONE_COLORS } from './tones';
 
 interface BadgeProps {
@@ -22,7 +22,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode 
   return (
     <Row style={[styles.badge, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={icon === 'ellipse' ? 8 : 14} color={foreground} />}
-      <Text variant="captionStrong" color={foreground} maxFontSizeMultiplier={1.5}>
+      <Text variant="captionStrong" color={foreground} maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
         {label}
       </Text>
     </Row>

@@ -5,7 +5,7 @@ import { type ColorName, radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { CONTROL_FONT_SCALE, Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export const BUTTON_COLORS = {
@@ -64,7 +64,7 @@ export function Button({
         variant="bodyStrong"
         color={foreground}
         align="center"
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={CONTROL_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -6,9 +6,15 @@ import { useTheme } from '@/context/ThemeContext';
 
 import { Column } from './Stack';
 
-export function Card({ style, ...props }: ComponentProps<typeof Column>): ReactNode {
+interface CardProps extends ComponentProps<typeof Column> {
+  /** For a card that overlaps another. In the dark theme a shadow alone does not separate them. */
+  isRaised?: boolean;
+}
+
+export function Card({ isRaised = false, style, ...props }: CardProps): ReactNode {
   const { colors } = useTheme();
-  return <Column style={[styles.card, { backgroundColor: colors.surface }, style]} {...props} />;
+  const backgroundColor = isRaised ? colors.surfaceRaised : colors.surface;
+  return <Column style={[styles.card, { backgroundColor }, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -6,7 +6,7 @@ import { useTheme } from '@/context/ThemeContext';
 
 import { BUTTON_COLORS, type ButtonVariant } from './Button';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { CONTROL_FONT_SCALE, Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface ChipProps extends TouchableProps {
@@ -34,7 +34,7 @@ export function Chip({
       style={[styles.chip, { backgroundColor: colors[background] }, style]}
       {...props}
     >
-      <Text variant="label" color={foreground} maxFontSizeMultiplier={1.5}>
+      <Text variant="label" color={foreground} maxFontSizeMultiplier={CONTROL_FONT_SCALE}>
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={16} color={foreground} />}

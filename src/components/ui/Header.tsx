@@ -64,7 +64,7 @@ export function Header({ title, variant = 'stack', children }: HeaderProps): Rea
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 64, paddingHorizontal: spacing.gutter },
+  header: { minHeight: sizes.header, paddingHorizontal: spacing.gutter },
   title: { flex: 1 },
   // As wide as the back button, so that the title stays centred.
   action: { minWidth: sizes.compact },

@@ -33,6 +33,7 @@ export function IconButton({
       style={[
         styles.button,
         { width: size, height: size, backgroundColor: colors[background] },
+        props.disabled && styles.disabled,
         style,
       ]}
       {...props}
@@ -44,4 +45,5 @@ export function IconButton({
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
+  disabled: { opacity: 0.5 },
 });

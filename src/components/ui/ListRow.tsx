@@ -1,12 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MIN_TEXT_WIDTH = 96;
 
 interface ListRowProps extends PropsWithChildren {
   icon: IconName;
@@ -30,12 +32,14 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const enabledColor = isDestructive ? 'no' : 'text';
   const color = disabledReason ? 'textMuted' : enabledColor;
+  // With large text, the trailing control wraps below the label.
+  const flexBasis = MIN_TEXT_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const caption = disabledReason ?? description;
 
   const content = (
-    <Row gap="medium" style={styles.row}>
+    <Row wrap gap="medium" style={styles.row}>
       <Icon name={icon} size={22} color={color} />
-      <Column fill style={styles.text}>
+      <Column style={[styles.text, { flexBasis }]}>
         <Text color={color}>{label}</Text>
         {caption && (
           <Text variant="caption" color="textMuted">
@@ -63,6 +67,6 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.row },
-  text: { paddingVertical: spacing.small },
+  row: { minHeight: sizes.row, alignContent: 'center', justifyContent: 'flex-end', rowGap: 0 },
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.small },
 });

@@ -9,7 +9,7 @@ interface SectionHeadingProps extends PropsWithChildren {
   caption?: string;
 }
 
-const MIN_TEXT_WIDTH = 130;
+const MIN_TEXT_WIDTH = 105;
 
 /** Its child is a control, shown at the trailing edge. */
 export function SectionHeading({ title, caption, children }: SectionHeadingProps): ReactNode {

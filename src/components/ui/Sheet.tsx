@@ -13,7 +13,7 @@ import { useTheme } from '@/context/ThemeContext';
 
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
-import { Text } from './Text';
+import { CONTROL_FONT_SCALE, Text } from './Text';
 
 export interface SheetControls {
   isOpen: boolean;
@@ -82,19 +82,30 @@ export function Sheet({
                 isFullHeight && { height: maxHeight },
               ]}
             >
-              <Row>
-                <Column fill gap="tiny">
-                  <Text variant="title" role="heading" maxFontSizeMultiplier={1.5}>
-                    {title}
-                  </Text>
-                  {subtitle && (
-                    <Text variant="detail" color="textMuted" maxFontSizeMultiplier={1.5}>
-                      {subtitle}
+              <Column gap="tiny">
+                <Row>
+                  <Column fill>
+                    <Text variant="title" role="heading">
+                      {title}
                     </Text>
-                  )}
-                </Column>
-                <IconButton icon="close" label="Close sheet" variant="field" onPress={onClose} />
-              </Row>
+                  </Column>
+                  <IconButton
+                    icon="close"
+                    label="Close sheet"
+                    style={styles.closeButton}
+                    onPress={onClose}
+                  />
+                </Row>
+                {subtitle && (
+                  <Text
+                    variant="detail"
+                    color="textMuted"
+                    maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+                  >
+                    {subtitle}
+                  </Text>
+                )}
+              </Column>
               {children}
             </Column>
           </BottomSheetView>
@@ -120,6 +131,8 @@ function Backdrop({ style, ...props }: BottomSheetBackdropProps): ReactNode {
 
 const styles = StyleSheet.create({
   background: { borderRadius: radii.card },
+  // The button has the sheet's colour, so its icon, not its touch target, aligns with the content.
+  closeButton: { margin: -10 },
   handle: { width: 38 },
   content: { paddingHorizontal: spacing.gutter },
 });

@@ -11,6 +11,8 @@ export interface TextProps extends NativeTextProps {
 }
 
 export const MAX_FONT_SCALE = 2;
+/** For large text, and for controls that share a row. */
+export const CONTROL_FONT_SCALE = 1.5;
 /** For text inside a control whose size is fixed. */
 export const COMPACT_FONT_SCALE = 1.25;
 
@@ -22,9 +24,10 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const isLarge = variant === 'display' || variant === 'title';
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isLarge ? CONTROL_FONT_SCALE : MAX_FONT_SCALE}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

@@ -32,7 +32,11 @@ export function EventTiles({ data: { event, menu } }: { data: EventData }): Reac
       caption: formatCount(event.responseCount, 'answer'),
     },
     { screen: 'Menu', icon: 'restaurant-outline', caption: formatMenuSummary(menu) },
-    { screen: 'Share', icon: 'paper-plane-outline', caption: 'Invite more' },
+    {
+      screen: 'Share',
+      icon: 'paper-plane-outline',
+      caption: event.isPast || event.isFull ? 'Get the link' : 'Invite more',
+    },
   ];
 
   return (

@@ -67,7 +67,8 @@ const styles = StyleSheet.create({
   rangeStart: { left: '50%' },
   rangeEnd: { right: '50%' },
   number: {
-    width: sizes.compact,
+    width: '100%',
+    maxWidth: sizes.compact,
     height: sizes.compact,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,11 +1,12 @@
 import { type ReactNode, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/Field';
 import { Sheet, type SheetControls } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
 import { countDates, type DateRange, formatDateRange } from '@/utils/calendarDates';
 import { formatCount } from '@/utils/text';
 
@@ -57,10 +58,18 @@ export function DateRangeSheet({
       isOpen={isOpen}
       onClose={closeSheet}
     >
-      <ScrollView alwaysBounceVertical={false}>
+      <ScrollView alwaysBounceVertical={false} style={styles.fullWidth}>
         <Column gap="medium">
-          <QuickRangeChips today={today} value={value} variant="field" onChange={selectRange} />
-          <MonthCalendar selectedRange={value} minDate={today} onSelectDate={selectDate} />
+          <QuickRangeChips
+            today={today}
+            value={value}
+            variant="field"
+            inset={spacing.gutter}
+            onChange={selectRange}
+          />
+          <View style={styles.inset}>
+            <MonthCalendar selectedRange={value} minDate={today} onSelectDate={selectDate} />
+          </View>
         </Column>
       </ScrollView>
       <Row>
@@ -86,3 +95,9 @@ function RangeSummary({ range }: { range: DateRange }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The chips scroll to the edges of the sheet.
+  fullWidth: { marginHorizontal: -spacing.gutter },
+  inset: { marginHorizontal: spacing.gutter },
+});

@@ -13,7 +13,7 @@ interface QuickRangeChipsProps {
   value: DateRange | null;
   variant: ButtonVariant;
   /** Horizontal padding inside the scrolling area. */
-  inset?: number;
+  inset: number;
   onChange(range: DateRange): void;
 }
 
@@ -21,7 +21,7 @@ export function QuickRangeChips({
   today,
   value,
   variant,
-  inset = 0,
+  inset,
   onChange,
 }: QuickRangeChipsProps): ReactNode {
   return (

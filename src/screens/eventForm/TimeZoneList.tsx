@@ -33,7 +33,7 @@ export function TimeZoneList({ selectedZone, onSelect }: TimeZoneListProps): Rea
       <FlashList
         // A new query starts at the top of its results.
         key={query}
-        data={searchZones(query)}
+        data={searchZones(query, selectedZone)}
         keyExtractor={(zone) => zone.name}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

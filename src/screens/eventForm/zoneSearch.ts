@@ -24,18 +24,23 @@ const ZONES = [...rawTimeZones, UTC_ZONE]
     name,
     city: getZoneCity(name),
     description: `${countryName} · ${alternativeName}`,
-    keywords: [name, countryName, alternativeName, abbreviation, ...mainCities, ...group].join(' '),
+    keywords: getSearchKey(
+      [name, countryName, alternativeName, abbreviation, ...mainCities, ...group].join(' '),
+    ),
   }))
   .sort((first, second) => (first.city < second.city ? -1 : 1));
 
-/** Matches each word of `query` against cities, countries and zone names, ignoring accents. */
-export function searchZones(query: string): ZoneOption[] {
+/**
+ * Matches each word of `query` against cities, countries and zone names, ignoring accents. Zones
+ * named after the query come first, or `selectedZone` while the query is empty.
+ */
+export function searchZones(query: string, selectedZone = ''): ZoneOption[] {
   const searchKey = getSearchKey(query);
-  const matches = ZONES.filter((zone) => {
-    const keywords = ` ${getSearchKey(zone.keywords)}`;
-    return searchKey.split(' ').every((word) => keywords.includes(` ${word}`));
-  });
-  const cityMatches = matches.filter((zone) => getSearchKey(zone.city).startsWith(searchKey));
+  const matches = ZONES.filter(({ keywords }) =>
+    searchKey.split(' ').every((word) => ` ${keywords}`.includes(` ${word}`)),
+  );
+  const cityPrefix = searchKey || getSearchKey(getZoneCity(selectedZone));
+  const cityMatches = matches.filter(({ city }) => getSearchKey(city).startsWith(cityPrefix));
   return [...new Set([...cityMatches, ...matches])];
 }
 

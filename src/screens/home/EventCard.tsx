@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { OrganizerPill } from '@/components/OrganizerPill';
 import { AvatarStack } from '@/components/ui/Avatar';
@@ -18,18 +18,22 @@ import { EventCardSummary } from './EventCardSummary';
 import { NextActionButton } from './NextActionButton';
 
 const PILL_OVERLAP = 28;
+const MIN_WIDTH_FOR_AVATARS = 375;
 
 export function EventCard({ data }: { data: EventData }): ReactNode {
   const navigation = useAppNavigation();
   const shareEvent = useShareEvent(data);
+  const { width, fontScale } = useWindowDimensions();
   const { event, results } = data;
+  const hasRoomForAvatars = width / fontScale >= MIN_WIDTH_FOR_AVATARS;
+  const names = results.responses.map(({ displayName }) => displayName);
 
   return (
     <View>
       <Row style={styles.pills}>
         <OrganizerPill data={data} />
-        <Card style={styles.answersPill}>
-          <AvatarStack names={results.responses.map(({ displayName }) => displayName)} />
+        <Card isRaised style={styles.answersPill}>
+          <AvatarStack names={hasRoomForAvatars ? names : []} />
           <Text variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {formatCount(event.responseCount, 'answer')}
           </Text>
@@ -56,7 +60,7 @@ export function EventCard({ data }: { data: EventData }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  pills: { zIndex: 1, justifyContent: 'space-between', paddingLeft: 6, paddingRight: 10 },
+  pills: { zIndex: 1, justifyContent: 'space-between', paddingHorizontal: 6 },
   answersPill: {
     flexDirection: 'row',
     alignItems: 'center',

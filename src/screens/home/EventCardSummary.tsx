@@ -44,7 +44,7 @@ function Detail({ icon, text }: DetailProps): ReactNode {
     <Row style={styles.text}>
       <Icon name={icon} size={15} color="textMuted" />
       <Column fill>
-        <Text variant="detail" color="textMuted" numberOfLines={2}>
+        <Text variant="detail" color="textMuted" numberOfLines={3}>
           {text}
         </Text>
       </Column>
@@ -54,13 +54,16 @@ function Detail({ icon, text }: DetailProps): ReactNode {
 
 function getDateDetail({ confirmedDate, bestDate, dates }: EventData): DetailProps {
   if (confirmedDate) {
-    const text = joinParts([formatDayAndTime(confirmedDate.labels), confirmedDate.eventDayNote]);
+    const text = joinParts(
+      [formatDayAndTime(confirmedDate.labels), confirmedDate.eventDayNote],
+      '\n',
+    );
     return { icon: 'calendar-outline', text };
   }
   return bestDate
     ? {
         icon: 'star',
-        text: joinParts([`Best so far: ${bestDate.labels.day}`, bestDate.eventDayNote]),
+        text: joinParts([`Best so far: ${bestDate.labels.day}`, bestDate.eventDayNote], '\n'),
       }
     : { icon: 'calendar-outline', text: formatSchedule(dates) };
 }

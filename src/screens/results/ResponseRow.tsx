@@ -5,7 +5,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { ANSWER_STYLES } from '@/constants/answers';
-import { radii } from '@/constants/theme';
+import { radii, sizes } from '@/constants/theme';
 import { useSnackbar } from '@/context/SnackbarContext';
 import { useTheme } from '@/context/ThemeContext';
 import type { ResultsRow } from '@/services/api/generated';
@@ -37,6 +37,7 @@ export const ResponseRow = memo(function ResponseRow({
   const header = (
     <Touchable
       aria-label={fullName}
+      hitSlop={(sizes.compact - ROW_HEIGHT) / 2}
       style={styles.name}
       onPress={() => showSnackbar({ message: fullName })}
     >

@@ -40,6 +40,8 @@ export function ResultsGrid({ data, width, onSelectDate }: ResultsGridProps): Re
       horizontal
       bounces={false}
       overScrollMode="never"
+      // A column cut at the leading edge would show 126 as 26.
+      snapToInterval={layout.columnsWidth / dates.length}
       scrollEventThrottle={1}
       style={styles.scrollView}
       contentContainerStyle={{ width: layout.nameWidth + layout.columnsWidth }}

@@ -1,7 +1,7 @@
 import type { Animated } from 'react-native';
 
 export const CELL_GAP = 4;
-export const ROW_HEIGHT = 44;
+export const ROW_HEIGHT = 40;
 
 const MIN_COLUMN_WIDTH = 44;
 const MAX_COLUMN_WIDTH = 88;

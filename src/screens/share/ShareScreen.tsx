@@ -70,7 +70,7 @@ function ShareContent({ data }: { data: EventData }): ReactNode {
           <Panel gap="small" style={styles.link}>
             <Column fill>
               <Text variant="detail" selectable>
-                {shareUrl.replace('https://', '')}
+                {shareUrl.replace(/^https?:\/\//, '')}
               </Text>
             </Column>
             <Chip label="Copy" onPress={() => copyText(shareUrl, 'Link copied')} />
