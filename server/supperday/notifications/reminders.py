@@ -27,16 +27,19 @@ def send_due_reminders(
             select(Device.id_hash).where(Device.next_reminder_at <= now)
         ).all()
     for id_hash in id_hashes:
+        # This read is outside the transaction, so that requests can write between two devices.
+        with session_factory() as session:
+            pending_events = _list_pending_events(session, id_hash, now)
         with session_factory.begin() as session:
-            reminder = _claim_reminder(session, id_hash, now)
+            reminder = _claim_reminder(session, id_hash, pending_events, now)
         if reminder is not None:
             dispatcher.queue_notifications([reminder])
 
 
-def _claim_reminder(session: Session, id_hash: str, now: datetime) -> Notification | None:
+def _claim_reminder(
+    session: Session, id_hash: str, pending_events: list[PendingEvent], now: datetime
+) -> Notification | None:
     """Move a due device to its next reminder time, and return today's reminder if it has one."""
-    # Read before the lock, which leaves requests a gap to write between two devices.
-    pending_events = _list_pending_events(session, id_hash, now)
     # The UPDATE locks the device, and matches nothing if another process has claimed it.
     device = session.scalar(
         update(Device)
