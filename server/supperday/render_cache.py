@@ -1,9 +1,17 @@
 from collections.abc import Callable, Hashable
-from threading import Lock
+from threading import Condition
+from typing import NamedTuple
 
-from cachetools import LRUCache
+from cachetools import LRUCache, cached
 
 MAX_CACHE_BYTES = 8 * 1024 * 1024
+# The Python objects of an entry and its key, which outweigh a small body.
+ENTRY_OVERHEAD_BYTES = 1024
+
+
+class CacheEntry(NamedTuple):
+    body: bytes
+    byte_count: int
 
 
 class RenderCache:
@@ -13,14 +21,16 @@ class RenderCache:
     """
 
     def __init__(self) -> None:
-        self._bodies: LRUCache[Hashable, bytes] = LRUCache(MAX_CACHE_BYTES, getsizeof=len)
-        self._lock = Lock()
+        entries = LRUCache[Hashable, CacheEntry](MAX_CACHE_BYTES, lambda entry: entry.byte_count)
+        # A whole room refetches after a write. With a condition, one thread renders for them all.
+        memoize = cached(entries, key=lambda key, _render_body: key, condition=Condition())
+        self._get_entry = memoize(_render_entry)
 
     def get_or_render(self, key: Hashable, render_body: Callable[[], bytes]) -> bytes:
-        with self._lock:
-            body = self._bodies.get(key)
-        if body is None:
-            body = render_body()
-            with self._lock:
-                self._bodies[key] = body
-        return body
+        return self._get_entry(key, render_body).body
+
+
+def _render_entry(key: Hashable, render_body: Callable[[], bytes]) -> CacheEntry:
+    body = render_body()
+    # The key counts because it can hold the request's Host header.
+    return CacheEntry(body, len(body) + len(repr(key)) + ENTRY_OVERHEAD_BYTES)
