@@ -1,28 +1,55 @@
 import sqlite3
+from collections.abc import Iterator
+from contextlib import contextmanager
+from threading import Lock
 
 from sqlalchemy import Engine, create_engine, event
 from sqlalchemy.orm import Session, sessionmaker
-from sqlalchemy.pool import ConnectionPoolEntry
+from sqlalchemy.pool import ConnectionPoolEntry, QueuePool
 
 SQLITE_PRAGMAS = (
-    "busy_timeout=30000",  # Milliseconds that a writer waits for the write lock.
+    "busy_timeout=30000",  # Milliseconds that a writer waits for a writer in another process.
     "journal_mode=WAL",  # Readers do not block the writer.
     "synchronous=FULL",  # An acknowledged commit survives a power failure.
     "foreign_keys=ON",
 )
+POOL_SIZE = 10
+
+
+class SingleWriterSessionFactory(sessionmaker[Session]):
+    """Runs one write transaction at a time. Reads, which do not call `begin`, are not queued.
+
+    SQLite allows one writer, and makes the others poll for its lock with sleeps of up to 100 ms.
+    A thread that waits here starts as soon as the previous one commits.
+    """
+
+    _write_lock = Lock()
+
+    @contextmanager
+    def begin(self) -> Iterator[Session]:
+        with self._write_lock, super().begin() as session:
+            yield session
 
 
 def create_database_engine(database_url: str) -> Engine:
-    # hide_parameters keeps names and token hashes out of exception messages and logs.
-    engine = create_engine(database_url, hide_parameters=True)
+    engine = create_engine(
+        database_url,
+        # Keeps names and token hashes out of exception messages and logs.
+        hide_parameters=True,
+        poolclass=QueuePool,
+        pool_size=POOL_SIZE,
+        # Requests wait for a pooled connection, which is cheaper than opening an extra one.
+        max_overflow=0,
+    )
     if engine.dialect.name == "sqlite":
         event.listen(engine, "connect", _apply_sqlite_pragmas)
     return engine
 
 
 def create_session_factory(engine: Engine) -> sessionmaker[Session]:
+    factory_class = SingleWriterSessionFactory if engine.dialect.name == "sqlite" else sessionmaker
     # Routes read loaded attributes after the commit, to reply and to publish.
-    return sessionmaker(engine, expire_on_commit=False)
+    return factory_class(engine, expire_on_commit=False)
 
 
 def _apply_sqlite_pragmas(connection: sqlite3.Connection, _entry: ConnectionPoolEntry) -> None:
