@@ -6,7 +6,7 @@ Every route checks in one order: existence (404, 410), token (403), then state (
 from datetime import date, datetime
 from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, bindparam, select, update
+from sqlalchemy import ColumnElement, Executable, bindparam, select, update
 from sqlalchemy.orm import Session
 
 from supperday.errors import EventNotFoundError, EventRemovedError, InvalidTokenError
@@ -15,10 +15,17 @@ from supperday.models import Event, EventStatus
 from supperday.time_zones import get_local_date
 from supperday.tokens import hash_token
 
-# Built once, because constructing a statement takes longer than running this one.
-VERSION_QUERY = select(Event.revision, Event.tz, Event.status).where(
-    Event.slug == bindparam("slug")
+# Frequent statements are built once, because building one takes longer than running it.
+HAS_SLUG = Event.slug == bindparam("event_slug")
+VERSION_QUERY = select(Event.revision, Event.tz, Event.status).where(HAS_SLUG)
+EVENT_QUERY = select(Event).where(HAS_SLUG)
+LOCK_STATEMENT = (
+    update(Event)
+    .values(revision=Event.revision + 1)
+    .returning(Event)
+    .execution_options(synchronize_session=False, populate_existing=True)
 )
+LOCK_BY_SLUG_STATEMENT = LOCK_STATEMENT.where(HAS_SLUG)
 
 
 class EventVersion(NamedTuple):
@@ -31,7 +38,7 @@ class EventVersion(NamedTuple):
 
 def get_event_version(session: Session, slug: str, now: datetime) -> EventVersion:
     _require_slug_format(slug)
-    row = session.connection().execute(VERSION_QUERY, {"slug": slug}).first()
+    row = session.connection().execute(VERSION_QUERY, {"event_slug": slug}).first()
     if row is None:
         raise _create_not_found_error(slug)
     _require_not_deleted(slug, row.status)
@@ -39,35 +46,21 @@ def get_event_version(session: Session, slug: str, now: datetime) -> EventVersio
 
 
 def get_event(session: Session, slug: str) -> Event:
-    _require_slug_format(slug)
-    event = session.scalar(select(Event).where(Event.slug == slug))
-    if event is None:
-        raise _create_not_found_error(slug)
-    _require_not_deleted(slug, event.status)
-    return event
+    return _load_event(session, EVENT_QUERY, slug)
 
 
 def lock_event(session: Session, slug: str) -> Event:
-    _require_slug_format(slug)
-    event = lock_matching_event(session, Event.slug == slug)
-    if event is None:
-        raise _create_not_found_error(slug)
-    return event
-
-
-def lock_matching_event(session: Session, condition: ColumnElement[bool]) -> Event | None:
-    """Increment the revision of the event that matches `condition`, and return the event.
+    """Increment the event's revision, and return the event.
 
     The UPDATE is the event's lock, on SQLite and PostgreSQL alike. A write transaction takes it
     before it reads any row that it checks or changes.
     """
-    event = session.scalar(
-        update(Event)
-        .where(condition)
-        .values(revision=Event.revision + 1)
-        .returning(Event)
-        .execution_options(synchronize_session=False, populate_existing=True)
-    )
+    return _load_event(session, LOCK_BY_SLUG_STATEMENT, slug)
+
+
+def lock_matching_event(session: Session, condition: ColumnElement[bool]) -> Event | None:
+    """Lock the event that matches `condition`, if there is one, as `lock_event` does."""
+    event = session.scalar(LOCK_STATEMENT.where(condition))
     if event is not None:
         _require_not_deleted(event.slug, event.status)
     return event
@@ -80,6 +73,15 @@ def is_organizer(event: Event, token: str | None) -> bool:
 def require_organizer(event: Event, token: str | None) -> None:
     if not is_organizer(event, token):
         raise InvalidTokenError(f"token is not the organizer token of slug={event.slug!r}")
+
+
+def _load_event(session: Session, statement: Executable, slug: str) -> Event:
+    _require_slug_format(slug)
+    event: Event | None = session.scalar(statement, {"event_slug": slug})
+    if event is None:
+        raise _create_not_found_error(slug)
+    _require_not_deleted(slug, event.status)
+    return event
 
 
 def _require_slug_format(slug: str) -> None:

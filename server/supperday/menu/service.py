@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from supperday.errors import InvalidTokenError, MenuFullError
@@ -14,14 +14,16 @@ from supperday.text import fold_case
 
 MAX_OPTION_COUNT = 20
 
+VOTE_COUNT = select(func.count()).where(Vote.option_id == MenuOption.id).scalar_subquery()
+MENU_QUERY = (
+    select(MenuOption.id, MenuOption.label, MenuOption.added_by, VOTE_COUNT)
+    .where(MenuOption.event_id == bindparam("event_id"))
+    .order_by(MenuOption.created_revision)
+)
+
 
 def build_menu(session: Session, event: Event) -> Menu:
-    vote_count = select(func.count()).where(Vote.option_id == MenuOption.id).scalar_subquery()
-    rows = session.execute(
-        select(MenuOption.id, MenuOption.label, MenuOption.added_by, vote_count)
-        .where(MenuOption.event_id == event.id)
-        .order_by(MenuOption.created_revision)
-    )
+    rows = session.execute(MENU_QUERY, {"event_id": event.id})
     return Menu(
         revision=event.revision,
         options=[

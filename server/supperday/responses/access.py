@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from supperday.errors import InvalidTokenError, ResponseNotFoundError
@@ -10,24 +10,26 @@ from supperday.identifiers import is_record_id, quote_record_id
 from supperday.models import Event, Response
 from supperday.tokens import hash_token
 
+IS_IN_EVENT = Response.event_id == bindparam("event_id")
+LIST_QUERY = select(Response).where(IS_IN_EVENT).order_by(Response.created_revision)
+COUNT_QUERY = select(func.count()).where(IS_IN_EVENT)
+TOKEN_QUERY = select(Response).where(
+    IS_IN_EVENT, Response.edit_token_hash == bindparam("token_hash")
+)
+SLUG_QUERY = select(Event.slug).join(Response).where(Response.id == bindparam("id"))
+
 
 def list_responses(session: Session, event: Event) -> Sequence[Response]:
     """Return the event's responses in the order of first submission."""
-    return session.scalars(
-        select(Response).where(Response.event_id == event.id).order_by(Response.created_revision)
-    ).all()
+    return session.scalars(LIST_QUERY, {"event_id": event.id}).all()
 
 
 def count_responses(session: Session, event: Event) -> int:
-    return session.execute(select(func.count()).where(Response.event_id == event.id)).scalar_one()
+    return session.execute(COUNT_QUERY, {"event_id": event.id}).scalar_one()
 
 
 def find_response_by_token(session: Session, event: Event, token: str | None) -> Response | None:
-    return session.scalar(
-        select(Response).where(
-            Response.event_id == event.id, Response.edit_token_hash == hash_token(token)
-        )
-    )
+    return session.scalar(TOKEN_QUERY, {"event_id": event.id, "token_hash": hash_token(token)})
 
 
 def require_participant(session: Session, event: Event, token: str | None) -> Response:
@@ -40,8 +42,7 @@ def require_participant(session: Session, event: Event, token: str | None) -> Re
 
 def get_response_slug(session: Session, response_id: str) -> str:
     """Return the slug of the event that holds the response."""
-    query = select(Event.slug).join(Response).where(Response.id == response_id)
-    slug = session.scalar(query) if is_record_id(response_id) else None
+    slug = session.scalar(SLUG_QUERY, {"id": response_id}) if is_record_id(response_id) else None
     if slug is None:
         raise _create_not_found_error(response_id)
     return slug

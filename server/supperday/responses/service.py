@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from supperday.errors import DatesChangedError, EventFullError
@@ -17,6 +17,13 @@ from supperday.responses.schemas import OwnResponse, ResponseInput
 from supperday.tokens import hash_token
 
 MAX_RESPONSE_COUNT = 100
+
+VOTED_OPTION_IDS_QUERY = (
+    select(MenuOption.id)
+    .join(Vote)
+    .where(Vote.response_id == bindparam("response_id"))
+    .order_by(MenuOption.created_revision)
+)
 
 
 def save_response(
@@ -57,12 +64,7 @@ def drop_answers_outside_range(session: Session, event: Event) -> None:
 
 
 def build_own_response(session: Session, response: Response) -> OwnResponse:
-    voted_option_ids = session.scalars(
-        select(MenuOption.id)
-        .join(Vote)
-        .where(Vote.response_id == response.id)
-        .order_by(MenuOption.created_revision)
-    )
+    voted_option_ids = session.scalars(VOTED_OPTION_IDS_QUERY, {"response_id": response.id})
     return OwnResponse(
         id=response.id,
         name=response.name,
