@@ -1,12 +1,12 @@
 /** Bundles web/ and the artwork into the server's static directory. `--watch` keeps rebuilding. */
 import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { brotliCompressSync } from 'node:zlib';
 
 import { build, type BuildOptions, context, type Metafile, type Plugin } from 'esbuild';
 import { require as requireUncached } from 'tsx/cjs/api';
 
 const OUTPUT_DIRECTORY = 'server/supperday/web/static';
-const MANIFEST_PATH = path.join(OUTPUT_DIRECTORY, 'manifest.json');
 
 /** Lets a stylesheet import a `.css.ts` module, which exports its rules as `css`. */
 const generatedCssPlugin: Plugin = {
@@ -35,12 +35,23 @@ const iconPlugin: Plugin = {
   },
 };
 
-const manifestPlugin: Plugin = {
-  name: 'manifest',
+const outputPlugin: Plugin = {
+  name: 'output',
   setup({ onEnd }) {
-    onEnd(({ metafile }) => metafile && writeManifest(metafile));
+    onEnd(({ metafile }) => {
+      if (metafile) {
+        compressScripts(metafile);
+        writeManifest(metafile);
+      }
+    });
   },
 };
+
+function compressScripts(metafile: Metafile): void {
+  for (const scriptPath of Object.keys(metafile.outputs).filter((name) => name.endsWith('.js'))) {
+    writeChangedFile(`${scriptPath}.br`, brotliCompressSync(readFileSync(scriptPath)));
+  }
+}
 
 /** Maps each entry point to its hashed file name, for the server's templates. */
 function writeManifest(metafile: Metafile): void {
@@ -48,10 +59,14 @@ function writeManifest(metafile: Metafile): void {
     entryPoint ? [[entryPoint, path.basename(outputPath)]] : [],
   );
   const manifest = JSON.stringify(Object.fromEntries(entries), null, 2);
-  // The development server restarts on every write of this file.
-  if (!existsSync(MANIFEST_PATH) || readFileSync(MANIFEST_PATH, 'utf8') !== manifest) {
-    writeFileSync(`${MANIFEST_PATH}.tmp`, manifest);
-    renameSync(`${MANIFEST_PATH}.tmp`, MANIFEST_PATH);
+  writeChangedFile(path.join(OUTPUT_DIRECTORY, 'manifest.json'), Buffer.from(manifest));
+}
+
+/** A running server never reads half a file, and restarts only if the manifest really changed. */
+function writeChangedFile(filePath: string, content: Buffer): void {
+  if (!existsSync(filePath) || !readFileSync(filePath).equals(content)) {
+    writeFileSync(`${filePath}.tmp`, content);
+    renameSync(`${filePath}.tmp`, filePath);
   }
 }
 
@@ -74,7 +89,7 @@ const options: BuildOptions = {
   loader: { '.png': 'copy', '.svg': 'copy', '.woff2': 'file' },
   metafile: true,
   logLevel: 'warning',
-  plugins: [generatedCssPlugin, iconPlugin, manifestPlugin],
+  plugins: [generatedCssPlugin, iconPlugin, outputPlugin],
 };
 
 async function buildWebPage(): Promise<void> {

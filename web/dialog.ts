@@ -29,7 +29,7 @@ export function setUpDialogs(): void {
 
 /** Opens the dialog that `content` holds. Returns false if it holds none. */
 export function openDialog(content: Document): boolean {
-  const dialogContent = content.getElementById('dialog-content');
+  const dialogContent = content.querySelector('main > #dialog-content');
   if (dialogContent) {
     getElement('#dialog-content').replaceWith(dialogContent);
     moveNotifications(dialog);
@@ -38,15 +38,18 @@ export function openDialog(content: Document): boolean {
   return dialogContent !== null;
 }
 
-export function closeDialog(): void {
-  dialog.close();
+/** Closes the dialog if it holds a button of `form`. */
+export function closeDialog(form: HTMLFormElement): void {
+  if ([...form.elements].some((element) => dialog.contains(element))) {
+    dialog.close();
+  }
 }
 
 async function loadDialog(link: HTMLAnchorElement): Promise<void> {
   hideSnackbar();
   link.setAttribute('aria-busy', 'true');
   try {
-    const { content } = await fetchHtml(link.href);
+    const content = await fetchHtml(link.href);
     if (!openDialog(content)) {
       showError(getPageError(content));
     }

@@ -1,82 +1,96 @@
 /** Submits the page's forms without a reload. */
 import { closeDialog, openDialog } from './dialog';
 import { addDelegatedListener } from './dom';
-import { showFieldErrors } from './fieldErrors';
+import { clearFieldErrors, showFieldErrors } from './fieldErrors';
 import { notifyUpdateListeners } from './morph';
-import { applyFormReply, refreshPage } from './refresh';
-import { fetchHtml, getPageError, type Reply } from './requests';
+import { refreshMenu, refreshPage } from './refresh';
+import { getPageError, postForm } from './requests';
 import { hideSnackbar, showError, showRetryPrompt, showSuccess } from './snackbar';
 
-type Fields = Record<string, string>;
+/** A copy, because a refresh inverts a vote button's value and a retry must not. */
+type ButtonField = Pick<HTMLButtonElement, 'name' | 'value'>;
+
+const pendingSubmissions = new WeakMap<HTMLFormElement, { body: string; result: Promise<void> }>();
 
 export function setUpForms(): void {
   addDelegatedListener('submit', 'form', (form: HTMLFormElement, event) => {
     event.preventDefault();
-    // A retry must repeat this value, although a refresh can invert a vote button's.
-    const button = event.submitter;
-    const hasValue = button instanceof HTMLButtonElement && button.name !== '';
-    void submitForm(form, hasValue ? { [button.name]: button.value } : {});
+    const button = event.submitter instanceof HTMLButtonElement ? event.submitter : null;
+    void submitForm(form, { name: button?.name ?? '', value: button?.value ?? '' });
   });
 }
 
-async function submitForm(form: HTMLFormElement, buttonFields: Fields): Promise<void> {
-  if (form.hasAttribute('aria-busy')) {
-    return;
-  }
-  hideSnackbar();
-  const body = serializeForm(form, buttonFields);
-  let reply: Reply;
-  try {
-    form.setAttribute('aria-busy', 'true');
-    reply = await fetchHtml(form.action, body);
-  } catch (error) {
-    showRetryPrompt(error, () => submitForm(form, buttonFields));
-    // Refreshes skipped the form while it was busy.
-    void refreshPage();
-    return;
-  } finally {
-    form.removeAttribute('aria-busy');
+/** A repeat of the form's pending submission is dropped, and a different one waits for it. */
+async function submitForm(form: HTMLFormElement, button: ButtonField): Promise<void> {
+  const body = String(serializeForm(form, button));
+  const pending = pendingSubmissions.get(form);
+  if (pending) {
+    return body === pending.body ? undefined : pending.result.then(() => submitForm(form, button));
   }
 
-  if (openDialog(reply.content)) {
-    return;
-  }
-  const isEditedSinceSubmit = String(serializeForm(form, buttonFields)) !== String(body);
-  const pageError = getPageError(reply.content);
-  closeDialog();
-  applyFormReply(reply.content);
-  const hasFieldErrors = form.isConnected && showFieldErrors(form, reply.content);
-  if (reply.isOk) {
-    if (!isEditedSinceSubmit) {
-      resetFields(form);
-    }
-    announceSuccess(form);
-  } else if (!hasFieldErrors) {
-    showError(pageError);
-  }
+  hideSnackbar();
+  form.setAttribute('aria-busy', 'true');
+  form.dataset.pendingValue = button.value;
+  const result = sendForm(form, button)
+    .catch((error: unknown) => showRetryPrompt(error, () => submitForm(form, button)))
+    .finally(() => {
+      pendingSubmissions.delete(form);
+      form.removeAttribute('aria-busy');
+      delete form.dataset.pendingValue;
+    });
+  pendingSubmissions.set(form, { body, result });
 }
 
-function serializeForm(form: HTMLFormElement, buttonFields: Fields): URLSearchParams {
-  const body = new URLSearchParams(buttonFields);
+async function sendForm(form: HTMLFormElement, button: ButtonField): Promise<void> {
+  const body = serializeForm(form, button);
+  const content = await postForm(form.action, body);
+  if (content) {
+    if (!openDialog(content)) {
+      await reportRefusal(form, content);
+    }
+    return;
+  }
+
+  const isRefreshed = await (form.closest('#menu') ? refreshMenu() : refreshPage());
+  const isEditedSinceSubmit = String(serializeForm(form, button)) !== String(body);
+  if (isRefreshed && !isEditedSinceSubmit) {
+    resetFields(form);
+  }
+  reportSuccess(form);
+}
+
+function serializeForm(form: HTMLFormElement, button: ButtonField): URLSearchParams {
+  const body = new URLSearchParams(button.name ? { [button.name]: button.value } : {});
   new FormData(form).forEach((value, name) => body.append(name, String(value)));
   return body;
 }
 
-/** Makes fields show what the server holds again, and follow it from now on. */
-function resetFields(form: HTMLFormElement): void {
-  const forms = form.hasAttribute('data-changes-identity') ? [...document.forms] : [form];
-  forms.forEach((formToReset) => formToReset.reset());
+/** Makes the fields show what the server holds, and follow it until they are edited again. */
+function resetFields(submittedForm: HTMLFormElement): void {
+  const changesIdentity = submittedForm.hasAttribute('data-changes-identity');
+  for (const form of changesIdentity ? document.forms : [submittedForm]) {
+    form.reset();
+    clearFieldErrors(form);
+  }
   notifyUpdateListeners();
 }
 
-function announceSuccess(form: HTMLFormElement): void {
-  const { successMessage, successTarget } = form.dataset;
+async function reportRefusal(form: HTMLFormElement, content: Document): Promise<void> {
+  closeDialog(form);
+  if (!showFieldErrors(form, content)) {
+    // The usual cause is a change to the event that the page does not show yet.
+    await refreshPage();
+    showError(getPageError(content));
+  }
+}
+
+function reportSuccess(form: HTMLFormElement): void {
+  closeDialog(form);
+  const { successMessage, successTarget = '' } = form.dataset;
   if (successMessage) {
     showSuccess(successMessage);
   }
-  if (successTarget) {
-    const target = document.getElementById(successTarget);
-    target?.focus({ preventScroll: true });
-    target?.scrollIntoView();
-  }
+  const target = document.getElementById(successTarget);
+  target?.focus({ preventScroll: true });
+  target?.scrollIntoView();
 }

@@ -9,10 +9,9 @@ import { setUpOfflineState } from './offline';
 import { setUpPrivateLinks } from './privateLink';
 import { loadDeferredGrid } from './refresh';
 import { setUpSnackbars } from './snackbar';
-import { localizeTimes } from './times';
+import { getDeviceZone, localizeTimes } from './times';
 import { setUpTimeSettings } from './timeSettings';
 
-localizeTimes(document);
 setUpSnackbars();
 setUpDialogs();
 setUpForms();
@@ -24,3 +23,7 @@ setUpOfflineState();
 setUpPrivateLinks();
 setUpLiveUpdates();
 loadDeferredGrid(document);
+
+// The first use of Intl loads the browser's zone data. Separate tasks keep the page responsive.
+setTimeout(getDeviceZone);
+setTimeout(() => localizeTimes(document));

@@ -2,7 +2,7 @@
 import { Idiomorph } from 'idiomorph';
 
 // The viewer or the script sets these, so the server's HTML says nothing about them.
-const CLIENT_ATTRIBUTES = new Set(['open', 'aria-invalid']);
+const CLIENT_ATTRIBUTES = new Set(['open', 'aria-busy', 'aria-invalid', 'data-pending-value']);
 
 const updateListeners: (() => void)[] = [];
 
@@ -18,12 +18,12 @@ export function notifyUpdateListeners(): void {
 
 /** Updates the page from a fetched page or fragment. Elements are paired by ID. */
 export function applyContent(content: Document): void {
-  // The script reports this error in the snackbar.
-  content.querySelector('.event-page > #page-error')?.remove();
   for (const next of content.querySelectorAll('#page, body > [data-revision]')) {
     const current = document.getElementById(next.id);
     if (current) {
-      Idiomorph.morph(current, next, { callbacks: { beforeNodeMorphed, beforeAttributeUpdated } });
+      void Idiomorph.morph(current, next, {
+        callbacks: { beforeNodeMorphed, beforeAttributeUpdated },
+      });
     }
   }
   if (content.getElementById('page')) {
@@ -32,17 +32,13 @@ export function applyContent(content: Document): void {
   notifyUpdateListeners();
 }
 
-export function isStale(next: HTMLElement, current: HTMLElement): boolean {
-  return Number(next.dataset.revision) < Number(current.dataset.revision);
-}
-
 function beforeNodeMorphed(current: Node, next: Node): boolean {
   if (!(current instanceof HTMLElement && next instanceof HTMLElement)) {
     return true;
   }
-  // A field's error belongs to this viewer's last submission, and a busy form awaits its own reply.
-  const isKept = current.matches('.field-error, form[aria-busy]');
-  if (isKept || isStale(next, current) || current.isEqualNode(next)) {
+  const isStale = Number(next.dataset.revision) < Number(current.dataset.revision);
+  // A field's error belongs to this viewer's last submission, so a refresh has none.
+  if (isStale || current.isEqualNode(next) || current.classList.contains('field-error')) {
     return false;
   }
   if (isField(current) && isField(next)) {

@@ -1,6 +1,7 @@
-/** Fetches the parts of the page that other people change. */
+/** Fetches the server's current HTML for the page, the menu or the grid, and applies it. */
 import { eventPath } from './currentEvent';
-import { applyContent, isStale } from './morph';
+import { getElement } from './dom';
+import { applyContent } from './morph';
 import { fetchHtml } from './requests';
 
 const RETRY_DELAY_MS = 3000;
@@ -9,51 +10,52 @@ export const refreshPage = createRefresh(eventPath);
 export const refreshMenu = createRefresh(`${eventPath}/fragments/menu`);
 const refreshGrid = createRefresh(`${eventPath}/fragments/grid`);
 
-/** Fetches the grid if the server left it out of `content` for its size. */
+const gridObserver = new IntersectionObserver(
+  (entries) => {
+    if (entries.some((entry) => entry.isIntersecting)) {
+      gridObserver.disconnect();
+      void refreshGrid();
+    }
+  },
+  { rootMargin: '100% 0px' },
+);
+
+/** If the server left a large grid out of `content`, fetches it once it is within a screen. */
 export function loadDeferredGrid(content: Document): void {
   if (content.querySelector('#grid[data-deferred]')) {
-    void refreshGrid();
+    gridObserver.observe(getElement('#grid'));
   }
 }
 
-/** Applies the reply to a form even if a refresh overtook it, because that skipped the busy form. */
-export function applyFormReply(content: Document): void {
-  for (const next of content.querySelectorAll<HTMLElement>('#page, #menu')) {
-    const current = document.getElementById(next.id);
-    if (current && isStale(next, current)) {
-      delete current.dataset.revision;
-      void refreshPage();
-    }
-  }
-  applyContent(content);
-  loadDeferredGrid(content);
-}
-
-/** Calls made while a request is pending share one further request. A failed one is retried. */
-function createRefresh(url: string): () => Promise<void> {
-  let isPending = false;
-  let isOutdated = false;
+/**
+ * Requests run one at a time, and calls made during one share the next. The returned function
+ * resolves to false if its request failed, in which case it is retried after a delay.
+ */
+function createRefresh(url: string): () => Promise<boolean> {
+  let latestRequest = Promise.resolve(true);
+  let isQueued = false;
   let retryTimer: number | undefined;
 
-  return async function refreshContent() {
-    isOutdated = true;
-    if (isPending) {
-      return;
-    }
-    isPending = true;
+  async function loadContent(): Promise<boolean> {
+    isQueued = false;
     window.clearTimeout(retryTimer);
-    try {
-      while (isOutdated) {
-        isOutdated = false;
-        const { content } = await fetchHtml(url);
-        applyContent(content);
-        loadDeferredGrid(content);
-      }
-    } catch (error) {
-      console.warn(error);
-      retryTimer = window.setTimeout(refreshContent, RETRY_DELAY_MS);
-    } finally {
-      isPending = false;
+    const content = await fetchHtml(url).catch(() => null);
+    if (content) {
+      applyContent(content);
+      loadDeferredGrid(content);
+    } else {
+      retryTimer = window.setTimeout(queueRequest, RETRY_DELAY_MS);
     }
-  };
+    return content !== null;
+  }
+
+  function queueRequest(): Promise<boolean> {
+    if (!isQueued) {
+      isQueued = true;
+      latestRequest = latestRequest.then(loadContent, loadContent);
+    }
+    return latestRequest;
+  }
+
+  return queueRequest;
 }

@@ -3,7 +3,7 @@ import { getZoneCity, isNamedZone } from '@/utils/timeZones';
 
 import { getElement } from './dom';
 import { saveClock, saveZone } from './preferences';
-import { deviceZone, getTimeDisplay, localizeTimes } from './times';
+import { getDeviceZone, getTimeDisplay, localizeTimes } from './times';
 
 export function setUpTimeSettings(): void {
   const dialog = getElement<HTMLDialogElement>('#time-settings');
@@ -29,6 +29,7 @@ export function setUpTimeSettings(): void {
 }
 
 function createSuggestedOptions(eventZone: string): HTMLOptionElement[] {
+  const deviceZone = getDeviceZone();
   const eventOption = createZoneOption(eventZone, 'the event');
   return isNamedZone(deviceZone) && deviceZone !== eventZone
     ? [createZoneOption(deviceZone, 'this device'), eventOption]

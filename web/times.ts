@@ -6,13 +6,15 @@ import { getEventZone } from './currentEvent';
 import { setText } from './dom';
 import { preferences } from './preferences';
 
-export const deviceZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+export function getDeviceZone(): string {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
 
 export function getTimeDisplay(root: Document = document): TimeDisplay {
   const eventZone = getEventZone(root);
   return {
     eventZone,
-    viewerZone: resolveViewerZone(preferences.zone ?? deviceZone, eventZone),
+    viewerZone: resolveViewerZone(preferences.zone ?? getDeviceZone(), eventZone),
     is12HourClock: preferences.is12HourClock,
   };
 }

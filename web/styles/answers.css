@@ -33,12 +33,17 @@
 }
 
 .answer-row {
-  position: relative;
   display: flex;
   flex-wrap: wrap;
   align-items: center;
   gap: var(--space-tiny);
   padding-block: var(--space-small);
+
+  /* Later rows are below the fold, so the first paint need not wait for them. */
+  &:nth-child(n + 10) {
+    content-visibility: auto;
+    contain-intrinsic-height: auto 48px;
+  }
 
   & + & {
     border-top: 1px solid var(--color-field);
@@ -84,6 +89,10 @@
       &:has(:enabled:hover) {
         color: var(--answer-color);
       }
+    }
+
+    input {
+      outline-offset: 0;
     }
 
     :checked {

@@ -21,7 +21,6 @@
 }
 
 body {
-  background: var(--color-background);
   color: var(--color-text);
   font: var(--font-body);
   overflow-wrap: break-word;

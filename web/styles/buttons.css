@@ -41,6 +41,12 @@
   }
 }
 
+/* A long city name wraps inside the button before the button moves below the brand. */
+.zone-button {
+  flex: 1 1 9rem;
+  max-width: max-content;
+}
+
 .icon-button {
   flex: none;
   width: var(--size-compact);

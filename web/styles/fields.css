@@ -139,13 +139,16 @@
     }
 
     > :last-child {
+      display: flex;
       flex: 1;
+      flex-wrap: wrap;
+      align-items: baseline;
+      gap: 0 var(--space-small);
       font: var(--font-label);
     }
   }
 
   small {
-    margin-left: var(--space-tiny);
     color: var(--color-text-muted);
     font: var(--font-caption);
   }

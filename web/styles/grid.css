@@ -12,6 +12,10 @@
   isolation: isolate;
   font: var(--font-label);
 
+  &:has(thead .event-day:not(:empty)) {
+    --cell-width: 3.375rem;
+  }
+
   table {
     display: block;
     width: max-content;
@@ -60,7 +64,7 @@
   .score-row {
     position: sticky;
     z-index: 2;
-    inset-block: 0;
+    inset-block: -1px;
   }
 
   tr > :first-child {
@@ -117,6 +121,7 @@
 
   .event-day:not(:empty) {
     margin-top: 2px;
+    padding-inline: 2px;
     font-size: 0.6875rem;
 
     &::before {

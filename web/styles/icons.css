@@ -12,7 +12,7 @@ button.option::before {
   width: 1em;
   height: 1em;
   background: currentColor;
-  mask: var(--icon) center / contain no-repeat;
+  mask-size: 100%;
   vertical-align: -0.125em;
   forced-color-adjust: preserve-parent-color;
   print-color-adjust: exact;
@@ -20,118 +20,130 @@ button.option::before {
 
 /* An answer is always a colour and a symbol. */
 .yes {
-  --icon: url('ionicons:checkmark');
   --answer-color: var(--color-yes);
   --answer-surface: var(--color-yes-surface);
+
+  &::before {
+    mask-image: url('ionicons:checkmark');
+  }
 }
 
 .maybe {
-  --icon: url('ionicons:help');
   --answer-color: var(--color-maybe);
   --answer-surface: var(--color-maybe-surface);
+
+  &::before {
+    mask-image: url('ionicons:help');
+  }
 }
 
 .no {
-  --icon: url('ionicons:close');
   --answer-color: var(--color-no);
   --answer-surface: var(--color-no-surface);
+
+  &::before {
+    mask-image: url('ionicons:close');
+  }
 }
 
 .unanswered {
-  --icon: url('ionicons:remove');
   --answer-color: var(--color-text-muted);
   --answer-surface: var(--color-field);
+
+  &::before {
+    mask-image: url('ionicons:remove');
+  }
 }
 
 .icon-add {
-  --icon: url('ionicons:add');
+  mask-image: url('ionicons:add');
 }
 
 .icon-alert {
-  --icon: url('ionicons:alert-circle-outline');
+  mask-image: url('ionicons:alert-circle-outline');
 }
 
 .icon-calendar {
-  --icon: url('ionicons:calendar-clear-outline');
+  mask-image: url('ionicons:calendar-clear-outline');
 }
 
 .icon-chevron-down,
 .disclosure summary::after {
-  --icon: url('ionicons:chevron-down');
+  mask-image: url('ionicons:chevron-down');
 }
 
 .icon-chevron-forward {
-  --icon: url('ionicons:chevron-forward');
+  mask-image: url('ionicons:chevron-forward');
 }
 
 .icon-close {
-  --icon: url('ionicons:close');
+  mask-image: url('ionicons:close');
 }
 
 .icon-exit {
-  --icon: url('ionicons:log-out-outline');
+  mask-image: url('ionicons:log-out-outline');
 }
 
 .icon-globe {
-  --icon: url('ionicons:globe-outline');
+  mask-image: url('ionicons:globe-outline');
 }
 
 .icon-grid {
-  --icon: url('ionicons:grid-outline');
+  mask-image: url('ionicons:grid-outline');
 }
 
 .icon-leaf {
-  --icon: url('ionicons:leaf-outline');
+  mask-image: url('ionicons:leaf-outline');
 }
 
 .icon-location {
-  --icon: url('ionicons:location-outline');
+  mask-image: url('ionicons:location-outline');
 }
 
 .icon-lock {
-  --icon: url('ionicons:lock-closed-outline');
+  mask-image: url('ionicons:lock-closed-outline');
 }
 
 .icon-offline {
-  --icon: url('ionicons:cloud-offline-outline');
+  mask-image: url('ionicons:cloud-offline-outline');
 }
 
 .icon-people {
-  --icon: url('ionicons:people-outline');
+  mask-image: url('ionicons:people-outline');
 }
 
 .icon-phone {
-  --icon: url('ionicons:phone-portrait-outline');
+  mask-image: url('ionicons:phone-portrait-outline');
 }
 
 .icon-qr-code {
-  --icon: url('ionicons:qr-code-outline');
+  mask-image: url('ionicons:qr-code-outline');
 }
 
 .icon-restaurant {
-  --icon: url('ionicons:restaurant-outline');
+  mask-image: url('ionicons:restaurant-outline');
 }
 
 .icon-search {
-  --icon: url('ionicons:search-outline');
+  mask-image: url('ionicons:search-outline');
 }
 
 .icon-share {
-  --icon: url('ionicons:paper-plane-outline');
+  mask-image: url('ionicons:paper-plane-outline');
 }
 
 .icon-star {
-  --icon: url('ionicons:star');
+  mask-image: url('ionicons:star');
 }
 
 .icon-time {
-  --icon: url('ionicons:time-outline');
+  mask-image: url('ionicons:time-outline');
 }
 
 .icon-trash {
-  --icon: url('ionicons:trash-outline');
+  mask-image: url('ionicons:trash-outline');
 }
 
 .icon-warning {
-  --icon: url('ionicons:warning-outline');
+  mask-image: url('ionicons:warning-outline');
 }

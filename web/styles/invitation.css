@@ -4,12 +4,14 @@
   flex-direction: column;
   gap: var(--space-large);
   padding-top: 0;
+  overflow: clip;
 
   > .cover {
     width: calc(100% + 2 * var(--card-padding));
-    height: 128px;
+    height: auto;
+    aspect-ratio: 3;
     margin-inline: calc(-1 * var(--card-padding));
-    border-radius: var(--radius-card) var(--radius-card) 0 0;
+    object-position: 50% 42%;
   }
 
   header .chip {
@@ -34,14 +36,15 @@
 
 .submit-bar {
   position: sticky;
-  bottom: 0;
+  /* At fractional zoom levels, 0 leaves a gap through which the rows show. */
+  bottom: -1px;
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  gap: var(--space-gutter);
+  gap: var(--space-tiny) var(--space-gutter);
   margin: 0 calc(-1 * var(--card-padding)) calc(-1 * var(--card-padding));
   padding: var(--space-medium) var(--card-padding) var(--space-large);
   border-top: 1px solid var(--color-border);
-  border-radius: 0 0 var(--radius-card) var(--radius-card);
   background: var(--color-surface);
 
   p {
@@ -58,6 +61,7 @@
   }
 
   .button {
-    flex: 1;
+    flex: auto;
+    padding-inline: var(--space-small);
   }
 }

@@ -4,6 +4,8 @@ body {
   max-width: 70rem;
   margin-inline: auto;
   padding: 0 var(--page-gutter) 48px;
+  /* Safari tints its toolbar with this colour. */
+  background: var(--gradient-top-home);
 
   /* iOS ignores background-attachment: fixed. */
   &::before {
@@ -18,6 +20,7 @@ body {
 
 .site-header {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
   gap: var(--space-small);
@@ -60,6 +63,13 @@ body {
   border-radius: var(--radius-card);
   background: var(--color-surface);
   box-shadow: var(--shadow-card);
+}
+
+/* Below the fold on a phone, so the first paint need not wait for them. */
+#menu,
+#actions {
+  content-visibility: auto;
+  contain-intrinsic-height: auto 16rem;
 }
 
 .card > header h2 {

@@ -45,9 +45,9 @@
   fill: var(--color-vote-bar);
   text-align: start;
   isolation: isolate;
-  --icon: url('ionicons:square-outline');
 
   &::before {
+    mask-image: url('ionicons:square-outline');
     font-size: 1.375rem;
   }
 
@@ -65,16 +65,27 @@
 
   /* While a vote is pending, the option already shows the state that was asked for. */
   form:not([aria-busy]) > &[aria-pressed='true'],
-  form[aria-busy] > &[aria-pressed='false'] {
+  [data-pending-value='true'] > & {
     background: var(--color-primary-track);
     color: var(--color-on-primary);
     fill: var(--color-primary);
-    --icon: url('ionicons:checkbox');
+
+    &::before {
+      mask-image: url('ionicons:checkbox');
+    }
   }
 }
 
-.option-label {
+.option-text {
+  display: flex;
   flex: 1;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 2px var(--space-small);
+}
+
+.option-label {
+  flex: auto;
   font-weight: 600;
 }
 

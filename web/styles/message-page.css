@@ -17,6 +17,7 @@
 
   > p {
     max-width: 28rem;
+    padding-inline: var(--space-large);
     color: var(--color-text-muted-on-gradient);
     line-height: 1.45;
     text-wrap: balance;
@@ -81,4 +82,9 @@
   .icon-badge {
     grid-row: span 2;
   }
+}
+
+/* The event was removed while its page was open. */
+.site-header:has(+ .message-page) .zone-button {
+  display: none;
 }

@@ -8,6 +8,10 @@
   color: var(--color-on-primary-muted);
   font: var(--font-caption);
 
+  p {
+    flex: 1;
+  }
+
   strong {
     display: block;
     color: var(--color-on-primary);
@@ -16,6 +20,10 @@
 
   .icon {
     font-size: 26px;
+  }
+
+  .icon-chevron-forward {
+    font-size: 1rem;
   }
 
   .icon-star {
@@ -27,7 +35,8 @@
   margin-bottom: var(--space-medium);
 }
 
-.grid-hint {
+.grid-hint,
+.results-card > .button {
   margin-top: var(--space-medium);
 }
 

@@ -46,7 +46,9 @@ function formatGradient({ colors, locations }: Gradient): string {
 
 function declareTheme({ colors, gradients }: Theme): string {
   return (
-    declareVariables('color', colors) + declareVariables('gradient', gradients, formatGradient)
+    declareVariables('color', colors) +
+    declareVariables('gradient', gradients, formatGradient) +
+    declareVariables('gradient-top', gradients, (gradient) => gradient.colors[0])
   );
 }
 

@@ -1,4 +1,6 @@
 body:has(> .is-confirmed) {
+  background: var(--gradient-top-ticket);
+
   &::before {
     background: var(--gradient-ticket);
   }
@@ -36,8 +38,8 @@ body:has(> .is-confirmed) {
     > div {
       position: relative;
       flex: 1;
-      padding: 72px var(--space-gutter) var(--space-gutter);
-      background: linear-gradient(var(--color-cover-scrim-clear), var(--color-cover-scrim) 70%);
+      padding: 64px var(--space-gutter) var(--space-gutter);
+      background: linear-gradient(var(--color-cover-scrim-clear), var(--color-cover-scrim) 104px);
     }
   }
 

@@ -6,6 +6,7 @@ from pathlib import Path
 
 from fastapi import Response
 from fastapi.staticfiles import StaticFiles
+from starlette.datastructures import Headers
 from starlette.types import Scope
 
 STATIC_DIRECTORY = Path(__file__).parent / "static"
@@ -13,10 +14,14 @@ STATIC_URL_PATH = "/static"
 
 
 class ImmutableStaticFiles(StaticFiles):
-    """Serves files whose names hold a hash of their content."""
+    """Serves files whose names hold a hash of their content. Scripts are precompressed."""
 
     async def get_response(self, path: str, scope: Scope) -> Response:
-        reply = await super().get_response(path, scope)
+        accepts_brotli = "br" in Headers(scope=scope).get("accept-encoding", "")
+        uses_brotli = accepts_brotli and path.endswith(".js")
+        reply = await super().get_response(f"{path}.br" if uses_brotli else path, scope)
+        if uses_brotli:
+            reply.headers.update({"Content-Encoding": "br", "Vary": "Accept-Encoding"})
         reply.headers["Cache-Control"] = "public, max-age=31536000, immutable"
         return reply
 

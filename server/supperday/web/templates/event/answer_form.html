@@ -15,8 +15,8 @@
       <div class="notice notice-warning" id="duplicate-name" hidden>
         {{ icon("people") }}
         <p>
-          <strong>Someone with this name has already answered</strong>
-          If that was you, choose “Use on another device” where you answered. If not, carry on.
+          <strong>This name has already answered</strong>
+          Not you? Carry on. If it was, choose “Use on another device” where you answered.
         </p>
       </div>
     </div>
@@ -29,7 +29,7 @@
     {{- " autofocus" if "answers" in field_errors }}>
     <div class="answers-header">
       <h2 id="answers-title">When can you come?</h2>
-      <p class="caption answers-zone">{{ viewer_city(event.tz) }} time</p>
+      <p class="caption">{{ viewer_city(event.tz) }} time</p>
       <div class="set-all needs-script" role="group" aria-labelledby="set-all-label">
         <span id="set-all-label">Set all</span>
         {% for answer in ["yes", "maybe", "no", ""] %}

@@ -5,7 +5,8 @@
   <div>
     <p class="answer-day" id="day-{{ date.key }}">{{ local_time(date, "{day}") }}</p>
     <p class="caption">
-      {{ local_time(date, "{time}") }} · {{ "Passed" if date.is_past else date.tally.yes_count ~ " yes" }}
+      {{ local_time(date, "{time}") }}
+      {% if date.is_past %}· Passed{% elif event.response_count %}· {{ date.tally.yes_count }} yes{% endif %}
       {{ icon("star", "Recommended") if date.is_recommended }}{{ event_day(date, event.tz) }}
     </p>
   </div>

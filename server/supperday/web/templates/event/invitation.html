@@ -21,16 +21,16 @@
     </p>
     {% endif %}
   </header>
-  {% if view.is_expired %}
+  {% if can_answer %}
+    {% include "event/answer_form.html" %}
+  {% elif view.is_expired %}
     {% call notice("time", "This event’s dates have passed") %}
       No date was confirmed for {{ format_date_range(event.start_date, event.end_date) }}. You can still see the results.
     {% endcall %}
     {% if view.own_response %}{% include "event/closed_answers.html" %}{% endif %}
-  {% elif event.is_full and not view.own_response %}
+  {% else %}
     {% call notice("people", "This event is full") %}
       {{ event.response_count }} people have answered. If you’d like to come, let <bdi>{{ event.organizer_name }}</bdi> know.
     {% endcall %}
-  {% else %}
-    {% include "event/answer_form.html" %}
   {% endif %}
 </section>

@@ -5,8 +5,10 @@
 {% macro tally(option) -%}
 {# The bar is SVG because the CSP allows no style attribute. #}
 <svg aria-hidden="true"><rect width="{{ 100 * option.vote_count // (view.response_count or 1) }}%" height="100%"/></svg>
-<span class="option-label"><bdi>{{ option.label }}</bdi></span>
-<span class="option-votes">{{ format_count(option.vote_count, "vote") }}</span>
+<span class="option-text">
+  <span class="option-label"><bdi>{{ option.label }}</bdi></span>
+  <span class="option-votes">{{ format_count(option.vote_count, "vote") }}</span>
+</span>
 {%- endmacro %}
 
 <section class="card stack" id="menu" aria-labelledby="menu-title" tabindex="-1" data-revision="{{ view.menu.revision }}">
@@ -21,7 +23,7 @@
       {% elif view.is_expired %}
       Voting has closed
       {% else %}
-      Everyone who has answered can vote and suggest dishes
+      Anyone who has answered can vote
       {% endif %}
     </p>
   </header>

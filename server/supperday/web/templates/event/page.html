@@ -2,6 +2,7 @@
 {% from "macros.html" import icon, link_preview, viewer_city %}
 {% set event = view.details %}
 {% set confirmed_date = view.dates.get(event.confirmed_date) %}
+{% set can_answer = not confirmed_date and not view.is_expired and (view.own_response or not event.is_full) %}
 
 {% block title %}{{ event.title }}{% endblock %}
 

@@ -4,19 +4,22 @@
 {% set best_date = view.dates.get(view.results.recommended_dates | first | default(none)) %}
 <section class="column" id="results" aria-labelledby="results-title" tabindex="-1">
   {% if event.response_count and not confirmed_date and not view.is_expired %}
-  <div class="recommendation" id="recommendation">
     {% if best_date %}
+  <a class="recommendation" id="recommendation" href="{{ view.path }}/dates/{{ best_date.key }}" data-opens-dialog>
     {{ icon("star") }}
     <p>
       Best date so far · {{ best_date.tally.yes_count }} yes{{ ", %d maybe" % best_date.tally.maybe_count if best_date.tally.maybe_count }}
       <strong>{{ local_time(best_date, "{longDay}") }}</strong>
       {{ event_day(best_date, event.tz) }}
     </p>
+    {{ icon("chevron-forward") }}
+  </a>
     {% else %}
+  <div class="recommendation">
     {{ icon("calendar") }}
     <p>Waiting for a yes or a maybe <strong>No date works yet</strong></p>
-    {% endif %}
   </div>
+    {% endif %}
   {% endif %}
   <div class="card results-card" id="results-card">
     <header class="card-header">
@@ -36,6 +39,9 @@
       <div class="grid-skeleton needs-script" role="img" aria-label="Loading the answers"></div>
       <noscript><a class="button" href="{{ view.path }}?grid=inline#results">Show everyone’s answers</a></noscript>
     </div>
+    {% endif %}
+    {% if can_answer and event.response_count %}
+    <a class="button narrow-only" id="answer-form-link" href="#answer-form">{{ "Edit my answers" if view.own_response else "Add my answers" }}</a>
     {% endif %}
   </div>
 </section>
