@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated
 
-from fastapi import BackgroundTasks, Depends, Path, Request
+from fastapi import BackgroundTasks, Depends, Path, Request, Response
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.orm import Session, sessionmaker
 
@@ -67,7 +67,10 @@ async def get_bearer_token(
     credentials: Annotated[
         HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
     ],
+    reply: Response,
 ) -> str | None:
+    # A phone's HTTP cache would otherwise write private replies to disk.
+    reply.headers["Cache-Control"] = "no-store"
     # Services validate the token, because 404 and 410 take precedence over 403.
     return credentials.credentials if credentials else None
 

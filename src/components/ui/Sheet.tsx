@@ -1,10 +1,11 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetView,
 } from '@gorhom/bottom-sheet';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
-import { Keyboard, Modal, StyleSheet } from 'react-native';
+import { Keyboard, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -39,7 +40,6 @@ export function Sheet({
   isFullHeight = false,
   children,
 }: SheetProps): ReactNode {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const maxHeight = useSafeAreaFrame().height - insets.top - TOP_CLEARANCE;
   const paddingBottom = Math.max(insets.bottom, spacing.large);
@@ -69,8 +69,9 @@ export function Sheet({
           enablePanDownToClose
           enableContentPanningGesture={false}
           backdropComponent={Backdrop}
-          backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
-          handleIndicatorStyle={[styles.handle, { backgroundColor: colors.track }]}
+          // Screen readers announce the default background and handle as sliders.
+          backgroundComponent={Background}
+          handleComponent={Handle}
           onClose={onClose}
         >
           <BottomSheetView>
@@ -129,10 +130,20 @@ function Backdrop({ style, ...props }: BottomSheetBackdropProps): ReactNode {
   );
 }
 
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  const { colors } = useTheme();
+  return <View style={[style, styles.background, { backgroundColor: colors.surface }]} />;
+}
+
+function Handle(): ReactNode {
+  const { colors } = useTheme();
+  return <View style={[styles.handle, { backgroundColor: colors.track }]} />;
+}
+
 const styles = StyleSheet.create({
   background: { borderRadius: radii.card },
   // The button has the sheet's colour, so its icon, not its touch target, aligns with the content.
   closeButton: { margin: -10 },
-  handle: { width: 38 },
+  handle: { alignSelf: 'center', width: 38, height: 4, margin: 10, borderRadius: radii.full },
   content: { paddingHorizontal: spacing.gutter },
 });

@@ -60,6 +60,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     boxShadow: shadows.floating,
   },
-  message: { flex: 1, paddingVertical: 14 },
+  message: { flex: 1, minWidth: 0, paddingVertical: 14 },
   action: { minHeight: sizes.compact, justifyContent: 'center' },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
@@ -15,6 +15,11 @@ interface StepperProps {
 }
 
 export function Stepper({ unit, value, maxValue, disabled, onChange }: StepperProps): ReactNode {
+  function changeValue(newValue: number): void {
+    AccessibilityInfo.announceForAccessibility(String(newValue));
+    onChange(newValue);
+  }
+
   return (
     <Row gap="tiny">
       <IconButton
@@ -22,15 +27,9 @@ export function Stepper({ unit, value, maxValue, disabled, onChange }: StepperPr
         label={`Fewer ${unit}`}
         variant="primary"
         disabled={disabled || value <= 0}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
-      <Text
-        variant="heading"
-        align="center"
-        aria-label={`${value} ${unit}`}
-        aria-live="polite"
-        style={styles.value}
-      >
+      <Text variant="heading" align="center" aria-label={`${value} ${unit}`} style={styles.value}>
         {value}
       </Text>
       <IconButton
@@ -38,7 +37,7 @@ export function Stepper({ unit, value, maxValue, disabled, onChange }: StepperPr
         label={`More ${unit}`}
         variant="primary"
         disabled={disabled || value >= maxValue}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </Row>
   );

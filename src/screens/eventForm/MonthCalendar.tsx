@@ -78,6 +78,8 @@ export function MonthCalendar({
           textDayHeaderFontFamily: fonts.medium,
           weekVerticalMargin: 1,
         }}
+        // A screen reader can change the month through the calendar's own header.
+        onMonthChange={({ dateString }) => setMonth(parseDate(dateString).startOf('month'))}
         onDayPress={({ dateString }) => onSelectDate(dateString)}
       />
     </Column>

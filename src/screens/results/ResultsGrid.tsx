@@ -6,7 +6,12 @@ import type { EventData } from '@/hooks/useEventData';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
 import { DateHeaderRow } from './DateHeaderRow';
-import { computeColumnWidths, type GridLayout, ROW_HEIGHT } from './gridLayout';
+import {
+  computeColumnWidths,
+  type GridLayout,
+  MIN_SCROLLING_ROW_COUNT,
+  ROW_HEIGHT,
+} from './gridLayout';
 import { ResponseRow } from './ResponseRow';
 import { TallyRows } from './TallyRows';
 
@@ -26,6 +31,7 @@ interface ResultsGridProps {
 export function ResultsGrid({ data, width, onSelectDate }: ResultsGridProps): ReactNode {
   const { dates, results, ownResponse } = data;
   const pullToRefresh = usePullToRefresh();
+  const hasScrollingRows = results.responses.length >= MIN_SCROLLING_ROW_COUNT;
   const [scrollOffset] = useState(() => new Animated.Value(0));
   const layout = useMemo<GridLayout>(
     () => ({
@@ -68,7 +74,8 @@ export function ResultsGrid({ data, width, onSelectDate }: ResultsGridProps): Re
                 isOwnResponse={response.id === ownResponse?.id}
               />
             )}
-            {...pullToRefresh}
+            scrollEnabled={hasScrollingRows}
+            {...(hasScrollingRows && pullToRefresh)}
           />
         </View>
         <TallyRows layout={layout} dates={dates} />

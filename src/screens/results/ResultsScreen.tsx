@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { RefreshControl, StyleSheet, useWindowDimensions } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { BestDateBanner } from '@/components/BestDateBanner';
 import { EventLoader } from '@/components/EventLoader';
@@ -10,13 +10,13 @@ import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import { Column } from '@/components/ui/Stack';
 import type { ScreenProps } from '@/constants/routes';
 import { spacing } from '@/constants/theme';
 import type { EventData } from '@/hooks/useEventData';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useShareEvent } from '@/hooks/useShareEvent';
 
+import { MIN_SCROLLING_ROW_COUNT } from './gridLayout';
 import { ResultsCard } from './ResultsCard';
 import { ResultsFooter } from './ResultsFooter';
 
@@ -39,6 +39,7 @@ function ResultsContent({ data }: { data: EventData }): ReactNode {
   const { width, height, fontScale } = useWindowDimensions();
   const shareEvent = useShareEvent(data);
   const pullToRefresh = usePullToRefresh();
+  const isShortGrid = data.results.responses.length < MIN_SCROLLING_ROW_COUNT;
 
   return (
     <Screen footer={<ResultsFooter data={data} />}>
@@ -57,16 +58,21 @@ function ResultsContent({ data }: { data: EventData }): ReactNode {
           </EmptyState>
         </ScreenScrollView>
       ) : (
-        <Column fill gap="medium" style={styles.content}>
+        <ScrollView
+          scrollEnabled={isShortGrid}
+          refreshControl={isShortGrid ? <RefreshControl {...pullToRefresh} /> : undefined}
+          contentContainerStyle={[styles.content, !isShortGrid && styles.screenHeight]}
+        >
           <StaleDataNotice data={data} />
           {height / fontScale >= MIN_HEIGHT_FOR_BANNER && <BestDateBanner data={data} />}
           <ResultsCard data={data} width={width - 2 * spacing.medium} />
-        </Column>
+        </ScrollView>
       )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.medium, paddingBottom: spacing.medium },
+  content: { gap: spacing.medium, padding: spacing.medium, paddingTop: 0 },
+  screenHeight: { flex: 1 },
 });

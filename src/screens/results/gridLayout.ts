@@ -2,6 +2,8 @@ import type { Animated } from 'react-native';
 
 export const CELL_GAP = 4;
 export const ROW_HEIGHT = 40;
+/** Fewer rows leave no room for a pull, so the whole screen scrolls and refreshes instead. */
+export const MIN_SCROLLING_ROW_COUNT = 5;
 
 const MIN_COLUMN_WIDTH = 44;
 const MAX_COLUMN_WIDTH = 88;
