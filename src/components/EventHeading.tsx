@@ -5,7 +5,7 @@ import { radii } from '@/constants/theme';
 import type { EventDetails } from '@/services/api/generated';
 
 import { Cover } from './Cover';
-import { Column, Row } from './ui/Stack';
+import { Column, Row, WRAPPING_FILL_STYLE } from './ui/Stack';
 import { Text } from './ui/Text';
 
 /** An event's cover, title and place. Its child is an action, which wraps below a long title. */
@@ -15,7 +15,7 @@ export function EventHeading({
 }: PropsWithChildren<{ event: EventDetails }>): ReactNode {
   return (
     <Row wrap>
-      <Row gap="medium" style={styles.summary}>
+      <Row gap="medium" style={WRAPPING_FILL_STYLE}>
         <Cover coverId={event.coverId} style={styles.cover} />
         <Column style={styles.text}>
           <Text variant="heading" role="heading">
@@ -32,7 +32,6 @@ export function EventHeading({
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, flexShrink: 1 },
   cover: { width: 58, height: 58, borderRadius: radii.field },
   text: { flexShrink: 1 },
 });

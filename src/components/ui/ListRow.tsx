@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { sizes, spacing } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
-import { Column, Row } from './Stack';
+import { Column, Row, WRAPPING_FILL_STYLE } from './Stack';
 import { MAX_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -68,5 +68,5 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.row, alignContent: 'center', justifyContent: 'flex-end', rowGap: 0 },
-  text: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.small },
+  text: { ...WRAPPING_FILL_STYLE, paddingVertical: spacing.small },
 });

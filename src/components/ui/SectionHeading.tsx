@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
-import { Column, Row } from './Stack';
+import { Column, Row, WRAPPING_FILL_STYLE } from './Stack';
 import { Text } from './Text';
 
 interface SectionHeadingProps extends PropsWithChildren {
@@ -17,7 +17,7 @@ export function SectionHeading({ title, caption, children }: SectionHeadingProps
   const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   return (
     <Row wrap>
-      <Column style={[styles.text, { flexBasis }]}>
+      <Column style={[WRAPPING_FILL_STYLE, { flexBasis }]}>
         <Text variant="subheading" role="heading">
           {title}
         </Text>
@@ -31,7 +31,3 @@ export function SectionHeading({ title, caption, children }: SectionHeadingProps
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { flexGrow: 1, flexShrink: 1 },
-});

@@ -13,6 +13,9 @@ interface RowProps extends StackProps {
   wrap?: boolean;
 }
 
+/** Fills a line of a `Row wrap`. With `flexShrink` too, Yoga ignores its width and never wraps. */
+export const WRAPPING_FILL_STYLE = { flexGrow: 1, maxWidth: '100%' } as const;
+
 /** Lays its children out vertically. */
 export function Column({ gap, fill, style, ...props }: StackProps): ReactNode {
   return <View style={[gap && { gap: spacing[gap] }, fill && styles.fill, style]} {...props} />;
