@@ -30,6 +30,8 @@ export interface ThunkDependencies extends ApiDependencies {
   reminderQueue: TaskQueue;
   /** Overlapping registrations could reach the server out of order. */
   registrationQueue: TaskQueue;
+  /** Overlapping votes on one option could reach the server out of order. */
+  getVoteQueue(optionId: string): TaskQueue;
 }
 
 export type AppThunk<Result = Promise<void>> = ThunkAction<

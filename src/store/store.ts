@@ -3,6 +3,7 @@ import {
   type Store,
   type ThunkDispatch,
   type UnknownAction,
+  weakMapMemoize,
 } from '@reduxjs/toolkit';
 
 import { api } from '@/services/api/api';
@@ -23,6 +24,7 @@ export async function createAppStore(device: Device): Promise<AppStore> {
     getRequestToken: (endpointName, url) => selectRequestToken(store.getState(), endpointName, url),
     reminderQueue: new TaskQueue(),
     registrationQueue: new TaskQueue(),
+    getVoteQueue: weakMapMemoize((_optionId: string) => new TaskQueue()),
   };
   const store: AppStore = configureStore({
     reducer: rootReducer,

@@ -1,43 +1,30 @@
 /** The generated endpoints, with their cache rules. */
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
+
 import { buildAuthorizationHeader } from './baseApi';
-import { type BookingSummary, generatedApi, type Menu, type OwnResponse } from './generated';
+import { type BookingSummary, generatedApi, type OwnResponse } from './generated';
 
-interface SlugArgument {
+interface TokenArgument {
   slug: string;
-}
-
-interface TokenArgument extends SlugArgument {
   token: string;
 }
 
-function getEventTags(
-  _result: unknown,
-  _error: unknown,
-  { slug }: SlugArgument,
-): { type: 'Event'; id: string }[] {
-  return [{ type: 'Event', id: slug }];
-}
-
-/** Menus arrive over both HTTP and the socket, in any order. */
-export function pickNewerMenu(current: Menu, incoming: Menu): Menu {
-  return incoming.revision < current.revision ? current : incoming;
+/**
+ * Reads, replies to writes and socket messages arrive in any order. Unchanged parts keep their
+ * identity, so they are neither rendered nor stored again.
+ */
+export function pickNewerRevision<Reply extends { revision: number }>(
+  cached: Reply,
+  incoming: Reply,
+): Reply {
+  return incoming.revision < cached.revision ? cached : copyWithStructuralSharing(cached, incoming);
 }
 
 export const api = generatedApi
   .enhanceEndpoints({
-    addTagTypes: ['Event', 'Menu'],
     endpoints: {
-      getEvent: { providesTags: getEventTags },
-      getResults: { providesTags: getEventTags },
-      getOwnResponse: { providesTags: getEventTags },
-      getBookingSummary: { providesTags: getEventTags },
-      getMenu: {
-        providesTags: (_result, _error, { slug }) => [{ type: 'Menu', id: slug }],
-        merge: pickNewerMenu,
-      },
-      // A refusal invalidates too, because it means that the cached event is out of date.
-      updateEvent: { invalidatesTags: getEventTags },
-      saveResponse: { invalidatesTags: getEventTags },
+      getEvent: { merge: pickNewerRevision },
+      getMenu: { merge: pickNewerRevision },
     },
   })
   .injectEndpoints({

@@ -7,6 +7,7 @@ import { addEntry } from '@/store/slices/entriesSlice';
 import { initializeDefaultName } from '@/store/slices/settingsSlice';
 
 import { forgetEvent, savePendingCreation, saveTokens } from './credentials';
+import { invalidateEvent } from './invalidation';
 
 /** The creation is stored until the server replies, so a retry or a restart gives the same event. */
 export function createEvent(creation: PendingCreation): AppThunk<Promise<EventDetails>> {
@@ -32,8 +33,13 @@ export function createEvent(creation: PendingCreation): AppThunk<Promise<EventDe
 
 export function updateEvent(slug: string, eventUpdate: EventUpdate): AppThunk {
   return async (dispatch) => {
-    const request = api.endpoints.updateEvent.initiate({ slug, eventUpdate });
-    dispatch(cacheEvent(await dispatch(request).unwrap()));
+    try {
+      const request = api.endpoints.updateEvent.initiate({ slug, eventUpdate });
+      dispatch(cacheEvent(await dispatch(request).unwrap()));
+    } finally {
+      // A refusal too means that the cached reads are out of date.
+      dispatch(invalidateEvent(slug));
+    }
   };
 }
 

@@ -1,4 +1,4 @@
-import { api, pickNewerMenu } from '@/services/api/api';
+import { api, pickNewerRevision } from '@/services/api/api';
 import { hasErrorCode } from '@/services/api/errors';
 import type { Menu } from '@/services/api/generated';
 import type { AppThunk } from '@/store/rootReducer';
@@ -13,7 +13,7 @@ import { invalidateEvent } from './invalidation';
 export function cacheMenu(slug: string, menu: Menu): AppThunk<void> {
   return (dispatch) => {
     dispatch(
-      api.util.updateQueryData('getMenu', { slug }, (current) => pickNewerMenu(current, menu)),
+      api.util.updateQueryData('getMenu', { slug }, (current) => pickNewerRevision(current, menu)),
     );
   };
 }
@@ -36,26 +36,30 @@ export function deleteMenuOption(slug: string, optionId: string): AppThunk {
 }
 
 /**
- * Shows the opposite of `shownVote` at once. An option has one request in flight at a time, which
- * is repeated until the server holds the last state tapped.
+ * Shows the opposite of `shownVote` at once. An option has one request in flight at a time. A tap
+ * that a later one supersedes never rejects, so a retry always repeats the last state tapped.
  */
 export function toggleVote(slug: string, optionId: string, shownVote: VoteState): AppThunk {
-  return async (dispatch, getState) => {
-    const getPendingVote = (): VoteState | undefined => getState().pendingVotes[optionId];
-    const isRequestInFlight = getPendingVote() !== undefined;
-    dispatch(setPendingVote({ optionId, vote: invertVote(getPendingVote() ?? shownVote) }));
-    if (isRequestInFlight) {
-      return;
-    }
-    try {
-      let hasVoted = shownVote.hasVoted;
-      while (getPendingVote()?.hasVoted === !hasVoted) {
-        hasVoted = !hasVoted;
-        await dispatch(sendVote(slug, optionId, hasVoted));
+  return (dispatch, getState, { getVoteQueue }) => {
+    const vote = invertVote(getState().pendingVotes[optionId] ?? shownVote);
+    const isSuperseded = (): boolean => getState().pendingVotes[optionId] !== vote;
+    dispatch(setPendingVote({ optionId, vote }));
+
+    return getVoteQueue(optionId).enqueueTask(async () => {
+      if (isSuperseded()) {
+        return;
       }
-    } finally {
+      const [result] = await Promise.allSettled([
+        dispatch(sendVote(slug, optionId, vote.hasVoted)),
+      ]);
+      if (isSuperseded()) {
+        return;
+      }
       dispatch(removePendingVote(optionId));
-    }
+      if (result.status === 'rejected') {
+        throw result.reason;
+      }
+    });
   };
 }
 
@@ -67,6 +71,8 @@ function sendVote(slug: string, optionId: string, hasVoted: boolean): AppThunk {
   return async (dispatch) => {
     const request = api.endpoints.setVote.initiate({ id: optionId, body: { hasVoted } });
     dispatch(applyMenuReply(slug, await dispatch(request)));
+    // A read in flight can predate the vote, and would undo the update below.
+    await dispatch(api.util.getRunningQueryThunk('getOwnResponse', { slug }));
     dispatch(
       api.util.updateQueryData('getOwnResponse', { slug }, (response) => {
         const otherIds = response.votedOptionIds.filter((id) => id !== optionId);

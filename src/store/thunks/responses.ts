@@ -19,10 +19,14 @@ export function saveResponse(
     const editToken = selectTokens(getState(), slug).editToken ?? generateToken();
     await dispatch(saveTokens(slug, { editToken }));
     const responseInput = { ...values, deviceId: getState().credentials.deviceId };
-    const request = api.endpoints.saveResponse.initiate({ slug, responseInput });
-    const response = await dispatch(request).unwrap();
-    dispatch(cacheOwnResponse(slug, response));
-    dispatch(initializeDefaultName(response.name));
+    try {
+      const request = api.endpoints.saveResponse.initiate({ slug, responseInput });
+      const response = await dispatch(request).unwrap();
+      dispatch(cacheOwnResponse(slug, response));
+      dispatch(initializeDefaultName(response.name));
+    } finally {
+      dispatch(invalidateEvent(slug));
+    }
   };
 }
 
