@@ -9,6 +9,12 @@ import { forgetEvent, savePendingCreation } from './credentials';
 
 /** Removes every token, cached read, setting and reminder. Events and responses stay on the server. */
 export function forgetDevice(): AppThunk {
+  // In the queue, so that no registration reaches the server after the device is unregistered.
+  return (dispatch, _getState, { registrationQueue }) =>
+    registrationQueue.enqueueTask(() => dispatch(unregisterAndClearDevice()));
+}
+
+function unregisterAndClearDevice(): AppThunk {
   return async (dispatch, getState, { device, reminderQueue }) => {
     const { error } = await dispatch(api.endpoints.unregisterDevice.initiate());
     // Without its ID, the device could never stop the server's notifications.
@@ -19,7 +25,8 @@ export function forgetDevice(): AppThunk {
     dispatch(updateNotifications({ isPushEnabled: false }));
     dispatch(updateSettings(settingsSlice.getInitialState()));
     await dispatch(savePendingCreation(null));
-    for (const slug of Object.keys(getState().entries)) {
+    const { entries, credentials } = getState();
+    for (const slug of Object.keys({ ...entries, ...credentials.tokensBySlug })) {
       await dispatch(forgetEvent(slug));
     }
     dispatch(api.util.resetApiState());
