@@ -5,6 +5,7 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 
+import { api } from '@/services/api/api';
 import { hasErrorCode } from '@/services/api/errors';
 
 interface ConnectionState {
@@ -36,6 +37,12 @@ export const connectionSlice = createSlice({
       .addMatcher(isRejectedWithValue, (state, { payload }) => {
         if (!hasErrorCode(payload, 'timeout')) {
           state.isServerReachable = !hasErrorCode(payload, 'unreachable');
+        }
+      })
+      // Any other request can merely be slow.
+      .addMatcher(api.endpoints.getHealth.matchRejected, (state, { payload }) => {
+        if (hasErrorCode(payload, 'timeout')) {
+          state.isServerReachable = false;
         }
       }),
   selectors: {
