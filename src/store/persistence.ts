@@ -30,10 +30,9 @@ const READ_SCHEMAS: Record<string, z.ZodType<unknown>> = {
 
 export function restoreState(): AppThunk {
   return async (dispatch, _getState, { device }) => {
-    const [credentials, records] = await Promise.all([
-      loadCredentials(device.secureStorage),
-      readRecords(),
-    ]);
+    const records = await readRecords();
+    const recordSlugs = [...records.keys()].flatMap((key) => key.match(/^entry\/(.+)/)?.[1] ?? []);
+    const credentials = await loadCredentials(device.secureStorage, recordSlugs);
     const settings = parseStoredJson(records.get('settings'), settingsSchema);
     const notifications = parseStoredJson(records.get('notifications'), notificationsStateSchema);
     dispatch(updateCredentials(credentials));
@@ -41,10 +40,12 @@ export function restoreState(): AppThunk {
     dispatch(updateNotifications(notifications ?? {}));
 
     // An event with a token gets an entry even if its records are lost.
-    const recordSlugs = [...records.keys()].flatMap((key) => key.match(/^entry\/(.+)/)?.[1] ?? []);
     for (const slug of new Set([...Object.keys(credentials.tokensBySlug), ...recordSlugs])) {
       const entry = parseStoredJson(records.get(`entry/${slug}`), localEntrySchema);
-      dispatch(addEntry(entry ?? { slug }));
+      // A backup restores records to a new phone without the token that owns their response.
+      const responseId =
+        entry && credentials.tokensBySlug[slug]?.editToken ? entry.responseId : null;
+      dispatch(addEntry({ ...entry, slug, responseId }));
       dispatch(api.util.upsertQueryEntries(parseStoredReads(records, slug)));
     }
   };

@@ -40,10 +40,13 @@ export function generateToken(): string {
   return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
 
-/** Creates the device ID if there is none. */
-export async function loadCredentials(storage: SecureStorageAdapter): Promise<Credentials> {
+/** Creates the device ID if there is none. `knownSlugs` are read even if the index lacks them. */
+export async function loadCredentials(
+  storage: SecureStorageAdapter,
+  knownSlugs: string[],
+): Promise<Credentials> {
   const tokensBySlug: Record<string, EventTokens> = {};
-  for (const slug of await readSlugIndex(storage)) {
+  for (const slug of new Set([...(await readSlugIndex(storage)), ...knownSlugs])) {
     const tokens = parseStoredJson(await storage.getItem(getTokensKey(slug)), tokensSchema);
     if (tokens) {
       tokensBySlug[slug] = tokens;
