@@ -11,12 +11,12 @@ import { Dialog, type DialogContent } from '@/components/ui/Dialog';
 
 import { useRequiredContext } from './useRequiredContext';
 
-/** Resolves to true if the person confirms. */
-type ShowDialog = (content: DialogContent) => Promise<boolean>;
+/** Resolves to true if the person confirms. Aborting `signal` cancels the dialog. */
+type ShowDialog = (content: DialogContent, signal?: AbortSignal) => Promise<boolean>;
 
 interface QueuedDialog {
   content: DialogContent;
-  resolve(isConfirmed: boolean): void;
+  closeDialog(isConfirmed: boolean): void;
 }
 
 const DialogContext = createContext<ShowDialog | null>(null);
@@ -24,15 +24,18 @@ const DialogContext = createContext<ShowDialog | null>(null);
 export function DialogProvider({ children }: PropsWithChildren): ReactNode {
   const [[dialog], setQueue] = useState<QueuedDialog[]>([]);
 
-  const showDialog = useCallback<ShowDialog>((content) => {
+  const showDialog = useCallback<ShowDialog>((content, signal) => {
     Keyboard.dismiss();
-    return new Promise((resolve) => setQueue((queue) => [...queue, { content, resolve }]));
-  }, []);
+    return new Promise((resolve) => {
+      function closeDialog(isConfirmed: boolean): void {
+        resolve(isConfirmed);
+        setQueue((queue) => queue.filter((item) => item.closeDialog !== closeDialog));
+      }
 
-  function closeDialog(isConfirmed: boolean): void {
-    dialog?.resolve(isConfirmed);
-    setQueue((queue) => queue.filter((queuedDialog) => queuedDialog !== dialog));
-  }
+      signal?.addEventListener('abort', () => closeDialog(false));
+      setQueue((queue) => [...queue, { content, closeDialog }]);
+    });
+  }, []);
 
   return (
     <DialogContext value={showDialog}>
@@ -40,7 +43,7 @@ export function DialogProvider({ children }: PropsWithChildren): ReactNode {
       <View style={styles.content} aria-hidden={dialog !== undefined} collapsable={false}>
         {children}
       </View>
-      {dialog && <Dialog {...dialog.content} onClose={closeDialog} />}
+      {dialog && <Dialog {...dialog.content} onClose={dialog.closeDialog} />}
     </DialogContext>
   );
 }

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useState } from 'react';
 
 import { useDialog } from '@/context/DialogContext';
 
@@ -13,28 +13,24 @@ const DISCARD_DIALOG = {
   isDestructive: true,
 };
 
-/** Asks before the screen closes with unsaved edits. Call `skipPrompt` once they are saved. */
+/** Asks before the screen closes with unsaved edits. Call `skipPrompt` to close it after a save. */
 export function useDiscardPrompt(
   hasUnsavedEdits: boolean,
   onDiscarded?: () => void,
 ): { skipPrompt(): void } {
   const navigation = useAppNavigation();
   const showDialog = useDialog();
-  // A ref, because the screen closes before a state change could render.
-  const shouldPrompt = useRef(true);
+  // Aborted by a save, which can finish while the prompt is showing.
+  const [promptController] = useState(() => new AbortController());
 
   usePreventRemove(hasUnsavedEdits, async ({ data }) => {
-    if (!shouldPrompt.current) {
+    if (promptController.signal.aborted) {
       navigation.dispatch(data.action);
-    } else if (await showDialog(DISCARD_DIALOG)) {
+    } else if (await showDialog(DISCARD_DIALOG, promptController.signal)) {
       onDiscarded?.();
       navigation.dispatch(data.action);
     }
   });
 
-  function skipPrompt(): void {
-    shouldPrompt.current = false;
-  }
-
-  return { skipPrompt };
+  return { skipPrompt: () => promptController.abort() };
 }

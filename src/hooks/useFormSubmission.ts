@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import {
   type FieldPath,
   type FieldValues,
@@ -48,6 +49,8 @@ export function useFormSubmission<Values extends FieldValues, Result>(
   const showSnackbar = useSnackbar();
   const { haptics } = useDevice();
   const { runRequest, isPending } = useRequest();
+  // A second tap can arrive during validation, before `isPending` disables the button.
+  const isSubmitting = useRef(false);
   const { isDirty } = useFormState({ control: form.control });
   const { skipPrompt } = useDiscardPrompt(isDirty && !isReadOnly, onDiscarded);
 
@@ -62,19 +65,28 @@ export function useFormSubmission<Values extends FieldValues, Result>(
   async function saveAndLeave(values: Values): Promise<void> {
     Keyboard.dismiss();
     const result = await saveValues(values);
-    skipPrompt();
     haptics.playSuccess();
     if (navigation.isFocused()) {
+      skipPrompt();
       onSaved(result);
+    } else {
+      form.reset(values, { keepDirtyValues: false, keepDirty: false });
+    }
+  }
+
+  async function confirmAndSave(values: Values): Promise<void> {
+    if (!confirmValues || (await confirmValues(values))) {
+      await runRequest(() => saveAndLeave(values), showRefusal);
     }
   }
 
   async function submitForm(): Promise<void> {
-    await form.handleSubmit(async (values) => {
-      if (!confirmValues || (await confirmValues(values))) {
-        await runRequest(() => saveAndLeave(values), showRefusal);
-      }
-    })();
+    if (isSubmitting.current) {
+      return;
+    }
+    isSubmitting.current = true;
+    await form.handleSubmit(confirmAndSave)();
+    isSubmitting.current = false;
   }
 
   return { submitForm, isSaving: isPending };
