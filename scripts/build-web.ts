@@ -1,37 +1,25 @@
 /** Bundles web/ and the artwork into the server's static directory. `--watch` keeps rebuilding. */
 import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import { brotliCompressSync } from 'node:zlib';
 
 import { build, type BuildOptions, context, type Metafile, type Plugin } from 'esbuild';
-import { require as requireUncached } from 'tsx/cjs/api';
 
 const OUTPUT_DIRECTORY = 'server/supperday/web/static';
+
+const loadModule = createRequire(__filename);
 
 /** Lets a stylesheet import a `.css.ts` module, which exports its rules as `css`. */
 const generatedCssPlugin: Plugin = {
   name: 'generated-css',
   setup({ onLoad }) {
-    onLoad({ filter: /\.css\.ts$/ }, (file) => ({
-      contents: (requireUncached(file.path, __filename) as { css: string }).css,
-      loader: 'css',
-      watchFiles: [file.path, path.resolve('src/constants/theme.ts')],
-    }));
-  },
-};
-
-/** Inlines `url(ionicons:star)` as a data URL. */
-const iconPlugin: Plugin = {
-  name: 'ionicons',
-  setup({ onResolve, onLoad }) {
-    onResolve({ filter: /^ionicons:/ }, (file) => ({
-      path: `${file.path.replace('ionicons:', '')}.svg`,
-      namespace: 'ionicons',
-    }));
-    onLoad({ filter: /./, namespace: 'ionicons' }, (file) => ({
-      contents: readFileSync(`node_modules/ionicons/dist/svg/${file.path}`),
-      loader: 'dataurl',
-    }));
+    onLoad({ filter: /\.css\.ts$/ }, (file) => {
+      const watchFiles = [file.path, path.resolve('src/constants/theme.ts')];
+      watchFiles.forEach((filePath) => delete loadModule.cache[filePath]);
+      const { css }: { css: string } = loadModule(file.path);
+      return { contents: css, loader: 'css', watchFiles };
+    });
   },
 };
 
@@ -89,7 +77,7 @@ const options: BuildOptions = {
   loader: { '.png': 'copy', '.svg': 'copy', '.woff2': 'file' },
   metafile: true,
   logLevel: 'warning',
-  plugins: [generatedCssPlugin, iconPlugin, outputPlugin],
+  plugins: [generatedCssPlugin, outputPlugin],
 };
 
 async function buildWebPage(): Promise<void> {

@@ -24,6 +24,9 @@ setUpPrivateLinks();
 setUpLiveUpdates();
 loadDeferredGrid(document);
 
+// Safari on iOS applies :active, the pressed state, only to a page with a touch listener.
+document.addEventListener('touchstart', () => {}, { passive: true });
+
 // The first use of Intl loads the browser's zone data. Separate tasks keep the page responsive.
 setTimeout(getDeviceZone);
 setTimeout(() => localizeTimes(document));

@@ -78,7 +78,7 @@ test('each kind of answer has its own symbol', async ({ api, eventPage }) => {
 
   const symbols = await eventPage
     .getCells('Sam')
-    .evaluateAll((cells) => cells.map((cell) => getComputedStyle(cell, '::before').maskImage));
+    .evaluateAll((cells) => cells.map((cell) => getComputedStyle(cell, '::before').maskPosition));
 
   expect(new Set(symbols).size).toBe(4);
 });

@@ -1,3 +1,28 @@
+/* An answer is always a colour and a symbol. */
+.yes {
+  --icon: var(--icon-checkmark);
+  --answer-color: var(--color-yes);
+  --answer-surface: var(--color-yes-surface);
+}
+
+.maybe {
+  --icon: var(--icon-question);
+  --answer-color: var(--color-maybe);
+  --answer-surface: var(--color-maybe-surface);
+}
+
+.no {
+  --icon: var(--icon-close);
+  --answer-color: var(--color-no);
+  --answer-surface: var(--color-no-surface);
+}
+
+.unanswered {
+  --icon: var(--icon-dash);
+  --answer-color: var(--color-text-muted);
+  --answer-surface: var(--color-field);
+}
+
 .answers-header {
   display: flex;
   flex-wrap: wrap;
@@ -111,6 +136,7 @@
   }
 
   &:has(.clear-answer) {
+    flex-basis: 12rem;
     max-width: min(13.5rem, 100%);
   }
 }

@@ -108,7 +108,8 @@ summary {
 }
 
 @media (prefers-reduced-motion: reduce) {
-  *,
+  /* The grid's animation follows its scroll position and moves nothing. */
+  :not(.grid),
   ::before,
   ::after,
   ::backdrop {

@@ -135,6 +135,7 @@
     }
 
     &::after {
+      --icon: var(--icon-chevron-down);
       transition: rotate 160ms;
     }
 

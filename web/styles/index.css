@@ -1,7 +1,7 @@
 @import '@fontsource-variable/figtree';
 @import './theme.css.ts';
 @import './base.css';
-@import './icons.css';
+@import './icons.css.ts';
 @import './layout.css';
 @import './buttons.css';
 @import './fields.css';

@@ -47,7 +47,7 @@
   isolation: isolate;
 
   &::before {
-    mask-image: url('ionicons:square-outline');
+    --icon: var(--icon-unchecked);
     font-size: 1.375rem;
   }
 
@@ -71,7 +71,7 @@
     fill: var(--color-primary);
 
     &::before {
-      mask-image: url('ionicons:checkbox');
+      --icon: var(--icon-checked);
     }
   }
 }

@@ -44,6 +44,21 @@
   display: none;
 }
 
+/* A phone shows no scroll bar, so the edge fades for as long as more dates lie beyond it. */
+@media (pointer: coarse) {
+  .grid {
+    animation: fade-edge linear;
+    animation-timeline: scroll(self inline);
+  }
+}
+
+@keyframes fade-edge {
+  0%,
+  90% {
+    mask-image: linear-gradient(to left, transparent -8px, black 36px);
+  }
+}
+
 /* Draws the outline of a grid: rows and columns of the surface colour over a grey block. */
 .grid-skeleton {
   height: 75vh;

@@ -21,7 +21,7 @@
 <main class="message-page">
   <span class="icon-badge">{{ icon("alert") }}</span>
   <h1 id="page-error">{{ message }}</h1>
-  <p>Go back in your browser to keep what you typed.</p>
+  <p>If you had typed something, go back in your browser and it will still be there.</p>
   <a class="button button-primary" href="/e/{{ slug | urlencode }}">Open the event</a>
 </main>
 {% endif %}

@@ -8,7 +8,7 @@
   <input class="text-input" value="{{ link }}" aria-label="Your private link" readonly>
   <button class="button button-compact" type="button" data-copy="{{ link }}" data-success-message="Private link copied">Copy</button>
 </div>
-{% call notice("warning", "Don’t post this in the group", "notice-warning") %}
+{% call notice("alert", "Don’t post this in the group", "notice-warning") %}
   Anyone with this link can change your answers and read your dietary needs and note.
 {% endcall %}
 {% endblock %}
