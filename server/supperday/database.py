@@ -12,6 +12,7 @@ SQLITE_PRAGMAS = (
     "journal_mode=WAL",  # Readers do not block the writer.
     "synchronous=FULL",  # An acknowledged commit survives a power failure.
     "foreign_keys=ON",
+    "cache_size=-256",  # KiB per connection. The operating system caches the file for all of them.
 )
 POOL_SIZE = 10
 
