@@ -28,16 +28,16 @@ const outputPlugin: Plugin = {
   setup({ onEnd }) {
     onEnd(({ metafile }) => {
       if (metafile) {
-        compressScripts(metafile);
+        compressTextFiles(metafile);
         writeManifest(metafile);
       }
     });
   },
 };
 
-function compressScripts(metafile: Metafile): void {
-  for (const scriptPath of Object.keys(metafile.outputs).filter((name) => name.endsWith('.js'))) {
-    writeChangedFile(`${scriptPath}.br`, brotliCompressSync(readFileSync(scriptPath)));
+function compressTextFiles(metafile: Metafile): void {
+  for (const filePath of Object.keys(metafile.outputs).filter((name) => /\.(js|svg)$/.test(name))) {
+    writeChangedFile(`${filePath}.br`, brotliCompressSync(readFileSync(filePath)));
   }
 }
 

@@ -45,14 +45,15 @@ test('someone else’s answers leave an inline error', async ({ api, event, even
   await expect(eventPage.nameField).toHaveAccessibleDescription('Enter your name');
 });
 
-test('someone else’s answers leave the grid’s scroll position', async ({
+test('someone else’s answers leave a large grid’s scroll position', async ({
   api,
   eventPage,
   page,
 }) => {
   const event = await api.createEvent({ startDate: '2027-07-01', endDate: '2027-07-31' });
-  await api.createResponses(event, 6);
+  await api.createResponses(event, 7);
   await eventPage.openEvent(event);
+  await eventPage.results.scrollIntoViewIfNeeded();
   const lastColumn = page.getByRole('columnheader', { name: 'Sat 31 Jul' });
   await lastColumn.scrollIntoViewIfNeeded();
 

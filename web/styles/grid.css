@@ -3,7 +3,7 @@
   --name-width: min(5.75rem, 40vw);
   --cell-width: 2.75rem;
   --cell-height: 2.375rem;
-  max-height: 80vh;
+  max-height: var(--grid-max-height);
   overflow: auto;
   overscroll-behavior-x: contain;
   scroll-padding-left: var(--name-width);

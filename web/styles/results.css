@@ -31,6 +31,11 @@
   }
 }
 
+.results-card {
+  /* On a tall screen, the recommendation and the scores are in view together. */
+  --grid-max-height: min(85svh, max(36rem, 100svh - 15rem));
+}
+
 .results-card > header {
   margin-bottom: var(--space-medium);
 }
@@ -61,7 +66,7 @@
 
 /* Draws the outline of a grid: rows and columns of the surface colour over a grey block. */
 .grid-skeleton {
-  height: 75vh;
+  height: var(--grid-max-height);
   border-radius: var(--radius-cell);
   background:
     repeating-linear-gradient(transparent 0 38px, var(--color-surface) 0 42px),

@@ -38,8 +38,8 @@ body:has(> .is-confirmed) {
     > div {
       position: relative;
       flex: 1;
-      padding: 64px var(--space-gutter) var(--space-gutter);
-      background: linear-gradient(var(--color-cover-scrim-clear), var(--color-cover-scrim) 104px);
+      padding: 88px var(--space-gutter) var(--space-gutter);
+      background: linear-gradient(var(--color-cover-scrim-clear), var(--color-cover-scrim) 116px);
     }
   }
 

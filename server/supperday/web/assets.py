@@ -11,14 +11,16 @@ from starlette.types import Scope
 
 STATIC_DIRECTORY = Path(__file__).parent / "static"
 STATIC_URL_PATH = "/static"
+# The build writes a Brotli version, `{name}.br`, of each file with one of these suffixes.
+PRECOMPRESSED_SUFFIXES = (".js", ".svg")
 
 
 class ImmutableStaticFiles(StaticFiles):
-    """Serves files whose names hold a hash of their content. Scripts are precompressed."""
+    """Serves files whose names hold a hash of their content."""
 
     async def get_response(self, path: str, scope: Scope) -> Response:
         accepts_brotli = "br" in Headers(scope=scope).get("accept-encoding", "")
-        uses_brotli = accepts_brotli and path.endswith(".js")
+        uses_brotli = accepts_brotli and path.endswith(PRECOMPRESSED_SUFFIXES)
         reply = await super().get_response(f"{path}.br" if uses_brotli else path, scope)
         if uses_brotli:
             reply.headers.update({"Content-Encoding": "br", "Vary": "Accept-Encoding"})

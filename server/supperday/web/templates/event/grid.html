@@ -26,7 +26,7 @@
       <tbody role="rowgroup">
         {% for row in rows %}
         {% set answers = row.answers %}
-        <tr role="row" id="response-{{ row.id }}">
+        <tr role="row">
           <th role="rowheader" scope="row">{{ avatar(row.display_name) }}
             {%- if row.id == view.own_response_id %}<strong>You</strong>{% else %}<bdi>{{ row.display_name }}</bdi>{% endif -%}
           </th>
