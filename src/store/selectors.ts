@@ -50,11 +50,14 @@ export function selectIsOrganizer(state: RootState, slug: string): boolean {
 
 /** The events that this device has opened and not left, and that are neither past nor removed. */
 export function selectCurrentEvents(state: RootState): OpenedEvent[] {
-  return Object.values(state.entries).flatMap(({ slug, responseId, unavailableCode }) => {
-    const event = selectEvent(state, slug);
-    if (!event || event.isPast || unavailableCode) {
+  return Object.values(state.entries).flatMap((entry) => {
+    const event = selectEvent(state, entry.slug);
+    const isOrganizer = selectIsOrganizer(state, entry.slug);
+    const hasAnswered = entry.responseId !== null;
+    const hasLeft = entry.wasResponseDeleted && !hasAnswered && !isOrganizer;
+    if (!event || event.isPast || entry.unavailableCode || hasLeft) {
       return [];
     }
-    return { event, isOrganizer: selectIsOrganizer(state, slug), hasAnswered: responseId !== null };
+    return { event, isOrganizer, hasAnswered };
   });
 }

@@ -7,6 +7,8 @@ import { getUnavailableCode, hasErrorCode } from '@/services/api/errors';
 export const localEntrySchema = z.object({
   slug: z.string(),
   responseId: z.string().nullable(),
+  /** Whether the server has reported that a response of this device was deleted. */
+  wasResponseDeleted: z.boolean(),
   /** When the event was last read from the server, in epoch milliseconds. */
   lastSeen: z.number().nullable(),
   unavailableCode: z.enum(['event_not_found', 'event_removed']).nullable(),
@@ -23,6 +25,7 @@ type EntryChanges = Partial<LocalEntry> & Pick<LocalEntry, 'slug'>;
 
 const EMPTY_ENTRY: Omit<LocalEntry, 'slug'> = {
   responseId: null,
+  wasResponseDeleted: false,
   lastSeen: null,
   unavailableCode: null,
   calendarEntryId: null,
@@ -72,9 +75,11 @@ export const entriesSlice = createSlice({
         updateExistingEntry(state, { slug: meta.arg.originalArgs.slug, responseId: payload.id });
       })
       .addMatcher(getOwnResponse.matchRejected, (state, { meta, payload }) => {
-        // The person left the event on another device.
-        if (hasErrorCode(payload, 'response_not_found')) {
-          updateExistingEntry(state, { slug: meta.arg.originalArgs.slug, responseId: null });
+        const entry = state[meta.arg.originalArgs.slug];
+        // The person left the event on another device, or the reply to their Leave was lost.
+        if (entry?.responseId && hasErrorCode(payload, 'response_not_found')) {
+          entry.responseId = null;
+          entry.wasResponseDeleted = true;
         }
       }),
 });

@@ -95,6 +95,14 @@ describe('reminders without a push gateway', () => {
     expect(getReminderTimes()).toHaveLength(12);
   });
 
+  it('schedules none after Leave on another device', async () => {
+    await openHome('participant');
+    server.setReply('GET /events/*/responses/me', buildRefusal('response_not_found'));
+    await runBackgroundRefresh();
+
+    expect(getReminderTimes()).toEqual([]);
+  });
+
   it('gives neither a reminder nor a notice after Leave', async () => {
     await openEvent('participant');
     await pressButton('Leave', 'Leave');
