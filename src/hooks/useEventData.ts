@@ -34,7 +34,7 @@ interface EventQuery {
 }
 
 export function useEventData(slug: string): EventQuery {
-  const { locale } = useDevice();
+  const deviceZone = useDevice().locale.getTimeZone();
   const is12HourClock = useAppSelector((state) => state.settings.is12HourClock);
   const isOrganizer = useAppSelector((state) => selectIsOrganizer(state, slug));
   const hasAnswered = useAppSelector((state) => selectResponseId(state, slug) !== null);
@@ -56,13 +56,13 @@ export function useEventData(slug: string): EventQuery {
     if (!event || !results) {
       return undefined;
     }
-    const viewerZone = resolveViewerZone(locale.getTimeZone(), event.tz);
+    const viewerZone = resolveViewerZone(deviceZone, event.tz);
     const display = { eventZone: event.tz, viewerZone, is12HourClock };
     const dates = buildPollDates(event, results, display);
     const bestDate = dates.find(({ date }) => date === results.recommendedDates[0]);
     const confirmedDate = dates.find(({ isConfirmed }) => isConfirmed);
     return { event, results, display, dates, bestDate, confirmedDate };
-  }, [event, results, locale, is12HourClock]);
+  }, [event, results, deviceZone, is12HourClock]);
 
   const hasError = [eventQuery, resultsQuery, menuQuery, responseQuery].some(
     ({ isError }) => isError,

@@ -14,6 +14,7 @@ import {
   publishEvent,
   renderApp,
   restartApp,
+  returnToForeground,
   serveEvent,
   server,
   SERVER_ERROR,
@@ -71,6 +72,14 @@ describe('list', () => {
     await publishEvent({ event: { responseCount: 3 } });
 
     expect(screen.getByText('3 answers')).toBeOnTheScreen();
+  });
+
+  it('follows a change of the device’s zone on return to the foreground', async () => {
+    await openHome('participant', { event: CONFIRMED });
+    device.timeZone = 'America/New_York';
+    await returnToForeground();
+
+    expect(screen.getByText('Fri 11 Jun, 13:00')).toBeOnTheScreen();
   });
 
   it('drops an event that the person left on another device', async () => {
