@@ -18,6 +18,7 @@ import {
   runAction,
   serveEvent,
   server,
+  SERVER_ERROR,
   SHARE_URL,
   SLUG,
   storeRole,
@@ -105,6 +106,16 @@ describe('private links', () => {
     await restartApp();
 
     expect(getButton('Confirm date')).toBeEnabled();
+  });
+
+  it('offers the identity after a failed check is retried', async () => {
+    serveEvent();
+    server.setReply('GET /events/*/responses/me', SERVER_ERROR);
+    await renderApp(`${SHARE_URL}#edit=${LENA_TOKEN}`);
+    serveEvent(LENA);
+    await pressButton('Try again');
+
+    expect(getHeading('Continue as Lena?')).toBeOnTheScreen();
   });
 
   it('opens the event as a viewer if the server refuses the token', async () => {

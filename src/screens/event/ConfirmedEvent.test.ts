@@ -3,9 +3,11 @@ import { screen, within } from '@testing-library/react-native';
 import {
   acceptEventUpdate,
   buildAttendance,
+  buildBookingSummary,
   CONFIRMED,
   device,
   EDIT_TOKEN,
+  emitResultsChange,
   enterText,
   getButton,
   getHeading,
@@ -131,6 +133,17 @@ describe('Booking', () => {
 
     expect(server.getBodies('PATCH /events/*')).toEqual([{ extraSeatCount: 1 }]);
     expect(getHeading('Table for 10')).toBeOnTheScreen();
+  });
+
+  it('updates the dietary totals live', async () => {
+    await pressButton(/Table for 9/);
+    server.setReply('GET /events/*/booking-summary', {
+      ...buildBookingSummary(),
+      dietaryTotals: [{ need: 'vegan', count: 2 }],
+    });
+    await emitResultsChange();
+
+    expect(screen.getByText('2 vegan')).toBeOnTheScreen();
   });
 
   it('says so when the date is unconfirmed while the screen is open', async () => {

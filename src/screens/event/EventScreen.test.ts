@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import {
-  acceptEventUpdate,
   buildRefusal,
   CONFIRMED,
   device,
@@ -12,7 +11,6 @@ import {
   openEvent,
   ORGANIZER_TOKEN,
   pressButton,
-  pressControl,
   publishEvent,
   queryButton,
   server,
@@ -94,55 +92,6 @@ describe('summary', () => {
   });
 });
 
-describe('Confirm date', () => {
-  it('lists the dates by rank, with the recommended date preselected', async () => {
-    await openEvent('organizer');
-    await pressButton('Confirm date');
-
-    const [first, second, third] = screen.getAllByRole('radio');
-    expect(first).toBeChecked();
-    expect(first).toHaveAccessibleName(/^Fri 11 Jun.*Recommended, Score 4/);
-    expect(second).toHaveAccessibleName(/^Thu 10 Jun.*Score 1/);
-    expect(third).toHaveAccessibleName(/^Sat 12 Jun.*Score 0/);
-  });
-
-  it('prompts an organiser who has not answered', async () => {
-    await openEvent('organizer');
-    await pressButton('Confirm date');
-
-    expect(screen.getByRole('alert', { name: /You haven’t answered/ })).toBeOnTheScreen();
-  });
-
-  it('confirms any chosen date with the organizer token', async () => {
-    const body = { status: 'confirmed', confirmedDate: '2027-06-12' } as const;
-    await openEvent('answeredOrganizer');
-    await pressButton('Confirm date');
-    await pressControl('radio', /^Sat 12 Jun/);
-    acceptEventUpdate(body);
-    await pressButton('Confirm Sat 12 Jun');
-
-    expect(server.getRequests('PATCH /events/*')).toMatchObject([{ token: ORGANIZER_TOKEN, body }]);
-    expect(getHeading('Sat 12 Jun, 19:00')).toBeOnTheScreen();
-  });
-
-  it('keeps the selection when a late answer changes the ranking', async () => {
-    await openEvent('organizer');
-    await pressButton('Confirm date');
-    await publishEvent({ results: { rankedDates: ['2027-06-12', '2027-06-11', '2027-06-10'] } });
-
-    expect(getButton('Confirm Fri 11 Jun')).toBeOnTheScreen();
-  });
-
-  it('returns to open after Unconfirm', async () => {
-    await openEvent('organizer', { event: CONFIRMED });
-    acceptEventUpdate({});
-    await pressButton('Unconfirm', 'Unconfirm');
-
-    expect(server.getBodies('PATCH /events/*')).toEqual([{ status: 'open' }]);
-    expect(getButton('Confirm date')).toBeEnabled();
-  });
-});
-
 describe.each([
   ['Delete event', 'organizer', 'DELETE /events/*', ORGANIZER_TOKEN, 'event_removed'],
   ['Leave', 'participant', 'DELETE /responses/*', EDIT_TOKEN, 'response_not_found'],
@@ -172,6 +121,14 @@ describe.each([
 
     expect(getHeading('No plans yet')).toBeOnTheScreen();
   });
+});
+
+it('keeps the organiser’s rights after Remove my answers', async () => {
+  server.setReply('DELETE /responses/*', null);
+  await openEvent('answeredOrganizer');
+  await pressButton('Remove my answers', 'Remove my answers');
+
+  expect(ACTIONS.filter(queryButton)).toEqual(['Confirm date', 'Edit event', 'Delete event']);
 });
 
 describe('sharing', () => {

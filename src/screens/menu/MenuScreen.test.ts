@@ -101,6 +101,15 @@ describe('options', () => {
     expect(screen.queryByText('Tacos')).toBeNull();
   });
 
+  it.each([
+    ['organizer', 1],
+    ['participant', 0],
+  ] as const)('shows the %s %i dietary totals', async (role, expectedCount) => {
+    await openMenu(role);
+
+    expect(screen.queryAllByText('1 nut allergy')).toHaveLength(expectedCount);
+  });
+
   it('shows a viewer only the counts and a way to answer', async () => {
     await openShareLink();
     await pressButton('See results', 'View event', /^Menu/);

@@ -5,6 +5,7 @@ import {
   buildOwnResponse,
   buildRefusal,
   CONFIRMED,
+  device,
   EDIT_TOKEN,
   enterText,
   getAnswerRadio,
@@ -48,6 +49,15 @@ describe('submitting', () => {
       deviceId: expect.any(String),
     });
     expect(getHeading('Results')).toBeOnTheScreen();
+  });
+
+  it('asks for notification permission only once its offer is accepted', async () => {
+    await fillForm();
+    await pressButton('Submit');
+    expect(device.notifications.promptCount).toBe(0);
+    await pressButton('Notify me of the date');
+
+    expect(device.notifications.promptCount).toBe(1);
   });
 
   it('needs a name and an answer', async () => {

@@ -9,6 +9,7 @@ import {
   enterText,
   forgetDevice,
   getHeading,
+  openEvent,
   openHome,
   openSettings,
   ORGANIZER_TOKEN,
@@ -50,6 +51,14 @@ describe('daily reminder', () => {
 
     expect(device.notifications.promptCount).toBe(1);
     expect(screen.getByText('Allowed')).toBeOnTheScreen();
+  });
+
+  it('is turned on by the offer on the organiser’s Event screen', async () => {
+    await openEvent('organizer');
+    await pressButton('Remind me to confirm');
+
+    expect(device.notifications.promptCount).toBe(1);
+    expect(device.notifications.scheduledReminders).toHaveLength(12);
   });
 
   it('starts once permission is granted in the system settings', async () => {
