@@ -2,6 +2,17 @@ import { expect } from '@playwright/test';
 
 import { submitAnswers } from './support/answerForm';
 import { test } from './support/fixtures';
+import type { ApiClient, CreatedEvent } from '../support/api';
+
+/** Gives Thu 10 and Fri 11 June two yes answers each. */
+async function createTwoEqualResponses(api: ApiClient, event: CreatedEvent) {
+  for (const name of ['Priya', 'Jonas']) {
+    await api.createResponse(event, {
+      name,
+      answers: { '2027-06-10': 'yes', '2027-06-11': 'yes' },
+    });
+  }
+}
 
 test('acceptance check 1: a new event has a link, and is on Home as Open with 0 answers', async ({
   phone,
@@ -42,8 +53,7 @@ test('acceptance check 4: the banner recommends the date with the top score', as
   event,
   phone,
 }) => {
-  await api.createResponse(event, { answers: { '2027-06-10': 'yes', '2027-06-11': 'yes' } });
-  await api.createResponse(event, { answers: { '2027-06-10': 'yes', '2027-06-11': 'yes' } });
+  await createTwoEqualResponses(api, event);
   await api.createResponse(event, { answers: { '2027-06-10': 'maybe', '2027-06-11': 'yes' } });
 
   await phone.openAsOrganizer(event);
@@ -57,8 +67,7 @@ test('acceptance check 5: of two dates with equal scores, the one without a no i
   event,
   phone,
 }) => {
-  await api.createResponse(event, { answers: { '2027-06-10': 'yes', '2027-06-11': 'yes' } });
-  await api.createResponse(event, { answers: { '2027-06-10': 'yes', '2027-06-11': 'yes' } });
+  await createTwoEqualResponses(api, event);
   await api.createResponse(event, { answers: { '2027-06-10': 'no' } });
 
   await phone.openResultsAsViewer(event);
