@@ -17,6 +17,8 @@ const TRANSFORMED_PACKAGES = [
 module.exports = {
   // The first test of a file also pays for loading the app.
   testTimeout: 60_000,
+  // Each screen test file loads the whole app, so a worker's heap otherwise grows past 1 GB.
+  workerIdleMemoryLimit: '512MB',
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
