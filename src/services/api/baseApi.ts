@@ -19,7 +19,19 @@ export interface ApiDependencies {
   getRequestToken(endpointName: string, url: string): string | undefined;
 }
 
-const sendRequest = fetchBaseQuery({ baseUrl: API_URL, responseHandler: 'content-type' });
+const sendRequest = fetchBaseQuery({
+  baseUrl: API_URL,
+  responseHandler: 'content-type',
+  fetchFn: fetchWholeReply,
+});
+
+/** RTK clones each reply, and on iOS a clone's body never ends if the connection has dropped. */
+async function fetchWholeReply(request: RequestInfo): Promise<Response> {
+  const reply = await fetch(request);
+  const { status, headers } = reply;
+  // Status 204 allows no body, not even an empty one.
+  return new Response((await reply.text()) || null, { status, headers });
+}
 
 export function buildAuthorizationHeader(token: string): Record<string, string> {
   return { Authorization: `Bearer ${token}` };
