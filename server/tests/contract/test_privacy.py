@@ -60,6 +60,11 @@ def test_error_does_not_quote_token_sent_as_identifier(client, collection):
     assert find_secrets(client.delete(f"/{collection}/{generate_token()}")) == []
 
 
+@pytest.mark.parametrize("operation", sorted({*ATTENDANCE_OPERATIONS, "getOwnResponse"}))
+def test_private_reply_forbids_caching(client, scenario, operation):
+    assert call_operation(client, scenario, operation).headers["Cache-Control"] == "no-store"
+
+
 def test_database_holds_only_sha256_of_tokens(scenario, dump_database):
     stored_text = str(dump_database())
 

@@ -73,6 +73,7 @@ async def test_refused_write_emits_nothing(client, server_url):
 
     async with connect_socket(server_url, event.slug) as socket:
         post_option(client, event, stranger)
+        # This write takes the revision that a message for the refused one would have held.
         revision = update_event(client, event, title="Lunch")["revision"]
         post_option(client, event, event)
         first_payload = await socket.wait_for_message("menu:changed")
