@@ -8,6 +8,12 @@ export async function fetchHtml(url: string): Promise<Document> {
   return parseHtml(await sendRequest(url));
 }
 
+/** Resolves to the version of the event page at `url`, as `{revision}/{today}`. */
+export async function fetchEventVersion(url: string): Promise<string | null> {
+  const response = await sendRequest(url, { method: 'HEAD' });
+  return response.headers.get('X-Event-Version');
+}
+
 /** Resolves to null if the write succeeded, and otherwise to a refusal's page or a dialog's. */
 export async function postForm(url: string, body: URLSearchParams): Promise<Document | null> {
   const response = await sendRequest(url, { method: 'POST', body, redirect: 'manual' });

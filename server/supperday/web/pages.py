@@ -39,7 +39,12 @@ def serve_cached_page(page: PageRequest, template_name: str, **variables: bool) 
 
     # The ETag is a hash of the body, because a new release changes the page but not the revision.
     etag = f'"{hashlib.blake2b(body, digest_size=12).hexdigest()}"'
-    headers = {"ETag": etag, "Cache-Control": "private, no-cache", "Vary": "Accept-Encoding"}
+    headers = {
+        "ETag": etag,
+        "Cache-Control": "private, no-cache",
+        "Vary": "Accept-Encoding",
+        "X-Event-Version": f"{version.revision}/{version.today}",
+    }
     if etag in page.headers.get("if-none-match", ""):
         return Response(status_code=304, headers=headers)
     if accepts_gzip:

@@ -15,6 +15,10 @@ def test_unchanged_page_returns_304(browser, event):
     assert get_page(browser, event, headers={"If-None-Match": etag}).status_code == 304
 
 
+def test_head_gives_the_revision_and_todays_date(browser, event):
+    assert browser.head(f"/e/{event.slug}").headers["x-event-version"] == "1/2027-01-08"
+
+
 def test_write_replaces_the_cached_page(client, browser, event):
     etag = get_page(browser, event).headers["etag"]
 

@@ -27,7 +27,7 @@
 
 {% block body %}
 <main class="event-page{{ ' is-confirmed' if confirmed_date }}" id="page" data-revision="{{ event.revision }}"
-  data-slug="{{ event.slug }}" data-zone="{{ event.tz }}">
+  data-today="{{ view.today }}" data-slug="{{ event.slug }}" data-zone="{{ event.tz }}">
   {% if page_error | default(none) %}
   <div class="notice notice-error" id="page-error" role="alert">{{ icon("alert") }}<p>{{ page_error }}</p></div>
   {% endif %}
