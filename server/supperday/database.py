@@ -3,7 +3,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from threading import Lock
 
-from sqlalchemy import Engine, create_engine, event
+from sqlalchemy import Engine, create_engine, event, make_url
 from sqlalchemy.orm import Session, sessionmaker
 from sqlalchemy.pool import ConnectionPoolEntry, QueuePool
 
@@ -12,6 +12,7 @@ SQLITE_PRAGMAS = (
     "journal_mode=WAL",  # Readers do not block the writer.
     "synchronous=FULL",  # An acknowledged commit survives a power failure.
     "foreign_keys=ON",
+    "secure_delete=ON",  # Erased names do not stay in the file's free pages.
     "cache_size=-256",  # KiB per connection. The operating system caches the file for all of them.
 )
 POOL_SIZE = 10
@@ -33,6 +34,7 @@ class SingleWriterSessionFactory(sessionmaker[Session]):
 
 
 def create_database_engine(database_url: str) -> Engine:
+    is_sqlite = make_url(database_url).get_backend_name() == "sqlite"
     engine = create_engine(
         database_url,
         # Keeps names and token hashes out of exception messages and logs.
@@ -41,8 +43,10 @@ def create_database_engine(database_url: str) -> Engine:
         pool_size=POOL_SIZE,
         # Requests wait for a pooled connection, which is cheaper than opening an extra one.
         max_overflow=0,
+        # A restart of a database server closes the pooled connections.
+        pool_pre_ping=not is_sqlite,
     )
-    if engine.dialect.name == "sqlite":
+    if is_sqlite:
         event.listen(engine, "connect", _apply_sqlite_pragmas)
     return engine
 

@@ -13,6 +13,8 @@ from supperday.models import Event
 
 # Minimum seconds between two messages of one name to one room. The first is sent at once.
 EMIT_INTERVAL = 0.04
+# A large room waits longer: sending holds the GIL, which stalls the writes that it would coalesce.
+EMIT_INTERVAL_PER_SOCKET = 0.0003
 # Per socket. The app joins one room for each upcoming event on Home.
 MAX_ROOM_COUNT = 50
 # A join is under 50 bytes, and long polling sends several messages in one request.
@@ -52,9 +54,13 @@ class Broadcaster:
             while emitted_payload is not self._latest_payloads[name, slug]:
                 emitted_payload = self._latest_payloads[name, slug]
                 await self.server.emit(name, emitted_payload, room=_get_room_name(slug))
-                await asyncio.sleep(EMIT_INTERVAL)
+                await asyncio.sleep(self._get_emit_interval(slug))
         finally:
             del self._latest_payloads[name, slug]
+
+    def _get_emit_interval(self, slug: str) -> float:
+        sockets = list(self.server.manager.get_participants("/", _get_room_name(slug)))
+        return max(EMIT_INTERVAL, EMIT_INTERVAL_PER_SOCKET * len(sockets))
 
     async def _join_room(self, socket_id: str, message: object = None) -> dict[str, bool]:
         slug = _parse_slug(message)
