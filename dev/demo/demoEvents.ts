@@ -5,7 +5,7 @@ import type { Answer, AttendanceInput, EventCreate } from '@/services/api/genera
 import { addDays, type DateRange, formatIsoDate } from '@/utils/calendarDates';
 import type { EventLink } from '@/utils/eventLinks';
 
-import type { ApiClient, CreatedEvent, CreatedResponse } from '../../e2e/support/api';
+import type { ApiClient, CreatedEvent, CreatedResponse } from '../ApiClient';
 
 /** Resolves to the link with which a device takes its part in the event. */
 type DemoFactory = (api: ApiClient, now: DateTime) => Promise<EventLink>;

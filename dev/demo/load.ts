@@ -4,8 +4,8 @@ import { DateTime } from 'luxon';
 import { buildPrivateLink } from '@/utils/eventLinks';
 
 import { DEMO_EVENTS } from './demoEvents';
-import { ApiClient } from '../../e2e/support/api';
 import { PREVIEW_URL, SERVER_URL } from '../addresses';
+import { ApiClient } from '../ApiClient';
 
 async function loadDemoEvents(): Promise<void> {
   const api = new ApiClient(SERVER_URL);

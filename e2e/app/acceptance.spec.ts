@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { submitAnswers } from './support/answerForm';
 import { test } from './support/fixtures';
-import type { ApiClient, CreatedEvent } from '../support/api';
+import type { ApiClient, CreatedEvent } from '../../dev/ApiClient';
 
 /** Gives Thu 10 and Fri 11 June two yes answers each. */
 async function createTwoEqualResponses(api: ApiClient, event: CreatedEvent) {

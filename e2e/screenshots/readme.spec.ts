@@ -3,9 +3,9 @@ import { DateTime } from 'luxon';
 
 import { buildPrivateLink } from '@/utils/eventLinks';
 
+import type { ApiClient } from '../../dev/ApiClient';
 import { DEMO_EVENTS } from '../../dev/demo/demoEvents';
 import { test } from '../app/support/fixtures';
-import type { ApiClient } from '../support/api';
 import { FIXED_TIME } from '../support/config';
 
 async function createDemoLink(api: ApiClient, name: keyof typeof DEMO_EVENTS) {

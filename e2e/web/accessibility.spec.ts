@@ -2,7 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 
 import type { EventPage } from './support/EventPage';
 import { expect, test } from './support/fixtures';
-import type { ApiClient, CreatedEvent } from '../support/api';
+import type { ApiClient, CreatedEvent } from '../../dev/ApiClient';
 
 type EnterState = (eventPage: EventPage, api: ApiClient, event: CreatedEvent) => Promise<unknown>;
 

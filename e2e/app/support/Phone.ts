@@ -4,7 +4,7 @@ import { buildPrivateLink, type EventTokens } from '@/utils/eventLinks';
 
 import { PREVIEW_URL } from './addresses';
 import type { AnswerForm } from './answerForm';
-import type { CreatedEvent, CreatedResponse } from '../../support/api';
+import type { CreatedEvent, CreatedResponse } from '../../../dev/ApiClient';
 import { EventPage } from '../../web/support/EventPage';
 
 /** One installation of the app, running as the browser preview. */

@@ -2,7 +2,7 @@ import { type BrowserContext, expect, type Page } from '@playwright/test';
 
 import { SERVER_URL } from './addresses';
 import { Phone } from './Phone';
-import { ApiClient } from '../../support/api';
+import { ApiClient } from '../../../dev/ApiClient';
 import { FIXED_TIME } from '../../support/config';
 import { EventPage } from '../../web/support/EventPage';
 import { test as webTest } from '../../web/support/fixtures';

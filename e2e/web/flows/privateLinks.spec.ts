@@ -1,6 +1,6 @@
 import { buildPrivateLink } from '@/utils/eventLinks';
 
-import { generateToken } from '../../support/api';
+import { generateToken } from '../../../dev/ApiClient';
 import { expect, NEEDS_SCRIPT, test } from '../support/fixtures';
 
 test('"Use on another device" shows the private link, its QR code and a warning', async ({

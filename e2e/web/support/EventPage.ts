@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { addTokenCookie } from './cookies';
-import type { CreatedEvent, CreatedResponse } from '../../support/api';
+import type { CreatedEvent, CreatedResponse } from '../../../dev/ApiClient';
 
 type AnswerLabel = 'Yes' | 'Maybe' | 'No' | 'Clear';
 

@@ -1,7 +1,7 @@
 import { test as baseTest } from '@playwright/test';
 
 import { EventPage } from './EventPage';
-import { ApiClient, type CreatedEvent } from '../../support/api';
+import { ApiClient, type CreatedEvent } from '../../../dev/ApiClient';
 
 interface Fixtures {
   api: ApiClient;

@@ -1,4 +1,5 @@
-/** Creates test data through the server's HTTP API. */
+/** Creates demo and test data through the server's HTTP API. */
+import assert from 'node:assert';
 import { randomBytes } from 'node:crypto';
 
 import type {
@@ -96,7 +97,9 @@ export class ApiClient {
   ): Promise<MenuOptionTally> {
     const path = `/events/${event.slug}/menu`;
     const menu = await this.sendRequest<Menu>('POST', path, author.token, { label });
-    return menu.options.at(-1)!;
+    const option = menu.options.find((candidate) => candidate.label === label);
+    assert(option, `the menu has no option with label=${label}`);
+    return option;
   }
 
   setVote(option: MenuOptionTally, voter: CreatedResponse, hasVoted = true): Promise<Menu> {
