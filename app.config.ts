@@ -9,12 +9,13 @@ const ICON_BACKGROUND_COLOR = '#2F6B55';
 export default function buildConfig(): ExpoConfig {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
   const isHttpsApi = apiUrl.startsWith('https://');
+  const isLoopbackApi = /^http:\/\/(localhost|127\.0\.0\.1)(:|\/|$)/.test(apiUrl);
   const isReleaseBuild = process.env.EAS_BUILD_PROFILE
     ? process.env.EAS_BUILD_PROFILE !== 'development'
     : process.env.NODE_ENV === 'production';
 
-  // Both operating systems block plain HTTP in a release build.
-  if (isReleaseBuild && !isHttpsApi) {
+  // Both operating systems block plain HTTP in a release build. Loopback is for a simulator.
+  if (isReleaseBuild && !isHttpsApi && !isLoopbackApi) {
     throw new Error(
       `A release build needs an HTTPS origin in EXPO_PUBLIC_API_URL, got "${apiUrl}"`,
     );
