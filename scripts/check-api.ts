@@ -1,8 +1,12 @@
-/** Regenerates the OpenAPI file and the client, and fails if either was stale. */
+/** Regenerates the OpenAPI file, the client and its limits, and fails if any was stale. */
 import { execSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
-const GENERATED_PATHS = ['server/openapi.json', 'src/services/api/generated.ts'];
+const GENERATED_PATHS = [
+  'server/openapi.json',
+  'src/services/api/generated.ts',
+  'src/constants/limits.ts',
+];
 
 const previousContents = GENERATED_PATHS.map((path) => readFileSync(path, 'utf8'));
 execSync('npm run --silent generate:api', { stdio: 'inherit' });

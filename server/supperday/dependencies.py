@@ -59,10 +59,6 @@ async def get_push_dispatcher(request: Request) -> PushDispatcher:
     return get_context(request).push_dispatcher
 
 
-async def get_render_cache(request: Request) -> RenderCache:
-    return get_context(request).render_cache
-
-
 async def get_bearer_token(
     credentials: Annotated[
         HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
@@ -90,6 +86,5 @@ CurrentTime = Annotated[datetime, Depends(get_current_time)]
 PublicUrl = Annotated[str, Depends(get_public_url)]
 Publisher = Annotated[ChangePublisher, Depends(get_publisher)]
 Dispatcher = Annotated[PushDispatcher, Depends(get_push_dispatcher)]
-Cache = Annotated[RenderCache, Depends(get_render_cache)]
 BearerToken = Annotated[str | None, Depends(get_bearer_token)]
 RecordId = Annotated[str, Path(alias="id")]

@@ -8,12 +8,12 @@ from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, Fie
 from pydantic.alias_generators import to_camel
 
 from supperday.errors import InvalidValueError
+from supperday.product_limits import MAX_NAME_LENGTH
 from supperday.text import create_text_validator
 from supperday.time_zones import validate_time_zone
 from supperday.tokens import TOKEN_PATTERN
 
 ISO_DATE_PATTERN = re.compile(r"[0-9]{4}-[0-9]{2}-[0-9]{2}")
-MAX_NAME_LENGTH = 30
 
 
 class InputSchema(BaseModel):

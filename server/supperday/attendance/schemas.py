@@ -3,11 +3,9 @@ from typing import Annotated, Literal
 from pydantic import Field, StrictBool, StrictInt
 
 from supperday.models import DietaryNeed
+from supperday.product_limits import MAX_GUEST_COUNT, MAX_NOTE_LENGTH
 from supperday.schemas import InputSchema, OutputSchema
 from supperday.text import create_text_validator
-
-MAX_GUEST_COUNT = 5
-MAX_NOTE_LENGTH = 140
 
 AttendanceStatus = Literal["attending", "maybe", "absent"]
 

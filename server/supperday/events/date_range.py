@@ -5,9 +5,9 @@ from datetime import date, datetime, timedelta
 
 from supperday.errors import ValidationFailedError
 from supperday.models import Event
+from supperday.product_limits import MAX_DATE_COUNT
 from supperday.time_zones import get_local_date
 
-MAX_DATE_COUNT = 31
 MAX_YEARS_AHEAD = 5
 
 

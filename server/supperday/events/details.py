@@ -9,8 +9,8 @@ from supperday.events.date_range import list_event_dates
 from supperday.events.lifecycle import is_event_past
 from supperday.events.schemas import EventDate, EventDetails
 from supperday.models import Event
+from supperday.product_limits import MAX_RESPONSE_COUNT
 from supperday.responses.access import count_responses, list_responses
-from supperday.responses.service import MAX_RESPONSE_COUNT
 from supperday.time_zones import compute_instant, get_local_date
 
 

@@ -6,6 +6,7 @@ from pydantic import Field, StrictInt, ValidationInfo, field_validator
 from supperday.attendance.schemas import HeadCount
 from supperday.errors import InvalidValueError
 from supperday.models import CoverId
+from supperday.product_limits import MAX_EXTRA_SEAT_COUNT, MAX_PLACE_LENGTH, MAX_TITLE_LENGTH
 from supperday.schemas import (
     InputSchema,
     IsoDate,
@@ -16,10 +17,8 @@ from supperday.schemas import (
 )
 from supperday.text import create_text_validator
 
-MAX_EXTRA_SEAT_COUNT = 50
-
-Title = Annotated[str, create_text_validator(60, "Enter a title")]
-Place = Annotated[str, create_text_validator(120, "Enter a place")]
+Title = Annotated[str, create_text_validator(MAX_TITLE_LENGTH, "Enter a title")]
+Place = Annotated[str, create_text_validator(MAX_PLACE_LENGTH, "Enter a place")]
 ExtraSeatCount = Annotated[StrictInt, Field(ge=0, le=MAX_EXTRA_SEAT_COUNT)]
 VisibleStatus = Literal["open", "confirmed"]
 

@@ -2,12 +2,13 @@ from typing import Annotated
 
 from pydantic import Field, StrictBool
 
+from supperday.product_limits import MAX_OPTION_LABEL_LENGTH
 from supperday.schemas import InputSchema, OutputSchema
 from supperday.text import create_text_validator
 
 
 class MenuOptionInput(InputSchema):
-    label: Annotated[str, create_text_validator(60, "Enter a dish")]
+    label: Annotated[str, create_text_validator(MAX_OPTION_LABEL_LENGTH, "Enter a dish")]
 
 
 class VoteInput(InputSchema):

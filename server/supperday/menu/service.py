@@ -9,10 +9,9 @@ from supperday.events.lifecycle import require_not_expired
 from supperday.menu.access import get_option
 from supperday.menu.schemas import Menu, MenuOptionTally
 from supperday.models import Event, MenuOption, Vote
+from supperday.product_limits import MAX_OPTION_COUNT
 from supperday.responses.access import require_participant
 from supperday.text import fold_case
-
-MAX_OPTION_COUNT = 20
 
 VOTE_COUNT = select(func.count()).where(Vote.option_id == MenuOption.id).scalar_subquery()
 MENU_QUERY = (

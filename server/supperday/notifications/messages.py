@@ -5,9 +5,9 @@ from datetime import datetime
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
+from supperday.formatting import format_day
 from supperday.models import Device, Event, Role
 from supperday.notifications.dispatcher import Notification
-from supperday.web.formatting import format_day
 
 # A lock screen shows four lines. The fourth counts the events that are not named.
 MAX_NAMED_EVENT_COUNT = 3

@@ -7,6 +7,7 @@ from supperday.errors import DatesChangedError, EventFullError
 from supperday.events.date_range import list_event_dates
 from supperday.events.lifecycle import require_not_expired, require_open
 from supperday.models import Event, MenuOption, Response, Vote
+from supperday.product_limits import MAX_RESPONSE_COUNT
 from supperday.responses.access import (
     count_responses,
     find_response_by_token,
@@ -15,8 +16,6 @@ from supperday.responses.access import (
 )
 from supperday.responses.schemas import OwnResponse, ResponseInput
 from supperday.tokens import hash_token
-
-MAX_RESPONSE_COUNT = 100
 
 VOTED_OPTION_IDS_QUERY = (
     select(MenuOption.id)

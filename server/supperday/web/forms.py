@@ -6,8 +6,8 @@ from fastapi import Depends, Request
 from pydantic import ValidationError
 from starlette.datastructures import FormData
 
-from supperday.attendance.schemas import MAX_GUEST_COUNT
 from supperday.models import Response
+from supperday.product_limits import MAX_GUEST_COUNT
 from supperday.schemas import ISO_DATE_PATTERN, InputSchema
 from supperday.validation import convert_validation_errors
 

@@ -11,7 +11,7 @@ from fastapi.responses import RedirectResponse
 from starlette.datastructures import Headers
 
 from supperday.dependencies import AppContext, CurrentTime, PublicUrl, get_context
-from supperday.schemas import MAX_NAME_LENGTH
+from supperday.product_limits import MAX_NAME_LENGTH
 from supperday.tokens import is_token
 
 TOKEN_COOKIE = "edit_token"

@@ -1,10 +1,10 @@
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
-from supperday.attendance.schemas import MAX_GUEST_COUNT, MAX_NOTE_LENGTH
+from supperday import formatting
 from supperday.attendance.service import DIETARY_NEEDS
 from supperday.errors import DatesChangedError
-from supperday.menu.service import MAX_OPTION_COUNT
-from supperday.web import assets, avatars, formatting, links
+from supperday.product_limits import MAX_GUEST_COUNT, MAX_NOTE_LENGTH, MAX_OPTION_COUNT
+from supperday.web import assets, avatars, links
 
 FUNCTIONS = (
     assets.get_asset_path,

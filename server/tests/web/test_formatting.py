@@ -2,8 +2,8 @@ from datetime import date
 
 import pytest
 
+from supperday.formatting import format_date_range, format_relative_day, format_zone_city
 from supperday.web.avatars import get_avatar_color_index, get_initial
-from supperday.web.formatting import format_date_range, format_relative_day, format_zone_city
 
 
 @pytest.mark.parametrize(

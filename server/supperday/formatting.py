@@ -1,4 +1,4 @@
-"""Text for the templates. Times are in the event's zone; the page's script converts them."""
+"""Dates, zones and counts as text for users, for the web page and notifications."""
 
 from datetime import date, datetime
 
