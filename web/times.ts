@@ -1,6 +1,6 @@
 /** Shows the server's times in the viewer's zone and clock. */
 import { formatInstant, type InstantLabels, type TimeDisplay } from '@/utils/localTime';
-import { getZoneCity, resolveViewerZone } from '@/utils/timeZones';
+import { getZoneCity, resolveZone } from '@/utils/timeZones';
 
 import { getEventZone } from './currentEvent';
 import { setText } from './dom';
@@ -14,7 +14,7 @@ export function getTimeDisplay(root: Document = document): TimeDisplay {
   const eventZone = getEventZone(root);
   return {
     eventZone,
-    viewerZone: resolveViewerZone(preferences.zone ?? getDeviceZone(), eventZone),
+    viewerZone: resolveZone(preferences.zone ?? getDeviceZone(), eventZone),
     is12HourClock: preferences.is12HourClock,
   };
 }

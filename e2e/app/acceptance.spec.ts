@@ -29,6 +29,19 @@ test('acceptance check 1: a new event has a link, and is on Home as Open with 0 
   await expect(phone.getText('0 answers')).toBeVisible();
 });
 
+test('acceptance check 2: a 40-day range blocks Save with "Up to 31 days"', async ({ phone }) => {
+  await phone.fillNewEvent();
+  await phone.pressButton(/^Dates:/);
+  await phone.pressButton('Monday 11 January 2027');
+  await phone.pressButton('Next month');
+  await phone.pressButton('Saturday 20 February 2027');
+  await phone.pressButton('Done');
+
+  await phone.pressButton('Save');
+
+  await expect(phone.page.getByRole('alert')).toHaveText([/Up to 31 days/, /highlighted fields/]);
+});
+
 test('acceptance check 3: answers from the web are in the organiser’s grid within 5 seconds', async ({
   event,
   phone,
@@ -138,6 +151,35 @@ test('acceptance check 9: a confirmed date is added to the calendar from the rea
   await expect(phone.answerForm.nameField).not.toBeEditable();
   await expect(phone.answerForm.getAnswer('Thu 10 Jun', 'Yes')).toBeDisabled();
   await expect(phone.answerForm.submitButton).toBeHidden();
+});
+
+test('acceptance check 10: a participant’s token cannot delete the event', async ({
+  api,
+  event,
+}) => {
+  const { token } = await api.createResponse(event);
+  const expectedEvent = await api.getEvent(event.slug);
+
+  await expect(api.deleteEvent({ ...event, token })).rejects.toThrow('status=403');
+
+  expect(await api.getEvent(event.slug)).toEqual(expectedEvent);
+});
+
+test('acceptance check 11: with permission denied, turning the reminder on schedules nothing', async ({
+  event,
+  phone,
+}) => {
+  await phone.openAsOrganizer(event);
+  await phone.page.evaluate(() => (window.previewDevice.notifications.permission = 'denied'));
+  await phone.pressButton('Back');
+  await phone.page.getByRole('tab', { name: 'Settings' }).click();
+
+  await phone.page.getByRole('switch', { name: 'Daily reminder' }).check();
+
+  await expect(phone.getText('Reminders are off — allow notifications')).toBeVisible();
+  expect(
+    await phone.page.evaluate(() => window.previewDevice.notifications.scheduledReminders),
+  ).toEqual([]);
 });
 
 test('acceptance check 12: after a restart in airplane mode, Results is cached and Submit is disabled', async ({

@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures';
 test.describe('in New York', () => {
   test.use({ timezoneId: 'America/New_York' });
 
-  test('acceptance check 6: 19:00 in Berlin shows as 13:00', async ({ event, eventPage, page }) => {
+  test('19:00 in Berlin shows as 13:00', async ({ event, eventPage, page }) => {
     await eventPage.openEvent(event);
 
     await expect(eventPage.getDateRow('Jun')).toContainText(['13:00', '13:00', '13:00']);

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import type { EventData } from '@/hooks/useEventData';
-import { formatSupport } from '@/utils/pollDates';
+import { countAnsweredResponses, formatSupport } from '@/utils/pollDates';
 import { joinParts } from '@/utils/text';
 
 import { Icon, type IconName } from './ui/Icon';
@@ -64,7 +64,7 @@ function getBannerContent({ event, results, bestDate, confirmedDate }: EventData
   if (event.isPast) {
     return { icon: 'time', caption: 'No date was confirmed', title: 'These dates have passed' };
   }
-  return results.responses.length === 0
+  return countAnsweredResponses(results) === 0
     ? {
         icon: 'star-outline',
         caption: 'The best date will show here',

@@ -99,7 +99,7 @@ describe('after a restart in airplane mode', () => {
     await restartApp(launchUrl);
   }
 
-  it('acceptance check 12: shows the cached grid with the offline bar, and disables Submit', async () => {
+  it('shows the cached grid with the offline bar, and disables Submit', async () => {
     await openShareLink();
     await restartOffline(SHARE_URL);
     expect(getButton('Submit')).toBeDisabled();

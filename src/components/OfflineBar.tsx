@@ -5,13 +5,13 @@ import { useDevice } from '@/context/DeviceContext';
 import { useAppSelector } from '@/store/hooks';
 import { formatDate, formatIsoDate } from '@/utils/calendarDates';
 import { formatClockTime } from '@/utils/localTime';
-import { resolveViewerZone } from '@/utils/timeZones';
+import { resolveZone } from '@/utils/timeZones';
 
 import { Notice } from './ui/Notice';
 
 /** Says when the most recent of the events in `slugs` was last read from the server. */
 export function OfflineBar({ slugs }: { slugs: string[] }): ReactNode {
-  const zone = resolveViewerZone(useDevice().locale.getTimeZone(), 'system');
+  const zone = resolveZone(useDevice().locale.getTimeZone(), 'system');
   const is12HourClock = useAppSelector((state) => state.settings.is12HourClock);
   const lastSeen = useAppSelector((state) =>
     Math.max(0, ...slugs.map((slug) => state.entries[slug]?.lastSeen ?? 0)),

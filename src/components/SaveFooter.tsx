@@ -17,9 +17,11 @@ interface SaveFooterProps {
 export function SaveFooter({ submission, event }: SaveFooterProps): ReactNode {
   const offlineNote = useIsOffline() && OFFLINE_NOTE;
   const note = event && isEventExpired(event) ? EXPIRED_NOTE : offlineNote;
+  // The invalid field can be scrolled out of view.
+  const error = submission.hasFieldErrors ? 'Check the highlighted fields' : undefined;
 
   return (
-    <Footer note={note}>
+    <Footer note={note} error={error}>
       <Button
         fill
         label="Save"

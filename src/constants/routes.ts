@@ -27,7 +27,7 @@ export type StackParamList = {
   NotFound: undefined;
 };
 
-export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+export type RouteProps<Name extends keyof StackParamList> = NativeStackScreenProps<
   StackParamList,
   Name
 >;

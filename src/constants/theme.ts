@@ -99,8 +99,6 @@ export const darkTheme: Theme = {
   },
 };
 
-export const brandColor = '#2F6B55';
-
 export const avatarColors = ['#F9C9B6', '#BFE3C9', '#CFC6F2', '#FBE29F', '#B9DDF2', '#F6C3DB'];
 export const avatarTextColor = lightColors.text;
 

@@ -8,7 +8,7 @@ import { useAppSelector } from '@/store/hooks';
 import { selectIsOrganizer, selectOwnResponse, selectResponseId } from '@/store/selectors';
 import type { TimeDisplay } from '@/utils/localTime';
 import { buildPollDates, type PollDate } from '@/utils/pollDates';
-import { resolveViewerZone } from '@/utils/timeZones';
+import { resolveZone } from '@/utils/timeZones';
 
 /** Everything that a screen shows about one event. */
 export interface EventData {
@@ -56,7 +56,7 @@ export function useEventData(slug: string): EventQuery {
     if (!event || !results) {
       return undefined;
     }
-    const viewerZone = resolveViewerZone(deviceZone, event.tz);
+    const viewerZone = resolveZone(deviceZone, event.tz);
     const display = { eventZone: event.tz, viewerZone, is12HourClock };
     const dates = buildPollDates(event, results, display);
     const bestDate = dates.find(({ date }) => date === results.recommendedDates[0]);

@@ -29,6 +29,8 @@ interface SubmissionOptions<Values, Result> {
 export interface FormSubmission {
   submitForm(): Promise<void>;
   isSaving: boolean;
+  /** Whether a submission has failed on a field that is still invalid. */
+  hasFieldErrors: boolean;
 }
 
 /** `resetOptions` with which a refetch updates only the fields that the person has not edited. */
@@ -48,16 +50,18 @@ export function useFormSubmission<Values extends FieldValues, Result>(
   const navigation = useAppNavigation();
   const showSnackbar = useSnackbar();
   const { haptics } = useDevice();
-  const { runRequest, isPending } = useRequest();
+  const { runRequest, isPending } = useRequest('Nothing you entered is lost.');
   // A second tap can arrive during validation, before `isPending` disables the button.
   const isSubmitting = useRef(false);
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, isSubmitted, errors } = useFormState({ control: form.control });
   const { skipPrompt } = useDiscardPrompt(isDirty && !isReadOnly, onDiscarded);
 
   function showRefusal({ fieldErrors, userMessage }: ErrorBody): void {
-    const errors = Object.entries(fieldErrors ?? {}).filter(([name]) => name in form.getValues());
-    errors.forEach(([name, message]) => form.setError(name as FieldPath<Values>, { message }));
-    if (errors.length === 0) {
+    const formErrors = Object.entries(fieldErrors ?? {}).filter(
+      ([name]) => name in form.getValues(),
+    );
+    formErrors.forEach(([name, message]) => form.setError(name as FieldPath<Values>, { message }));
+    if (formErrors.length === 0) {
       showSnackbar({ message: userMessage });
     }
   }
@@ -89,5 +93,9 @@ export function useFormSubmission<Values extends FieldValues, Result>(
     isSubmitting.current = false;
   }
 
-  return { submitForm, isSaving: isPending };
+  return {
+    submitForm,
+    isSaving: isPending,
+    hasFieldErrors: isSubmitted && Object.keys(errors).length > 0,
+  };
 }

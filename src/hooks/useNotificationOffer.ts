@@ -13,12 +13,13 @@ interface NotificationOffer {
 
 /**
  * Offers the notification that suits this person's role, so that the system's permission prompt
- * appears when its reason is plain. Returns null once the prompt has been answered.
+ * appears when its reason is plain. Returns null if that notification is on, or was refused.
  */
 export function useNotificationOffer({ event, isOrganizer }: EventData): NotificationOffer | null {
   const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
   const permission = useAppSelector((state) => state.notifications.permission);
+  const reminderOn = useAppSelector((state) => state.settings.reminderOn);
 
   async function acceptOffer(): Promise<void> {
     if ((await dispatch(requestNotificationPermission())) !== 'granted') {
@@ -32,7 +33,8 @@ export function useNotificationOffer({ event, isOrganizer }: EventData): Notific
     });
   }
 
-  if (permission !== 'undetermined' || !isAcceptingAnswers(event)) {
+  const canOfferReminder = isOrganizer && permission === 'granted' && !reminderOn;
+  if (!(permission === 'undetermined' || canOfferReminder) || !isAcceptingAnswers(event)) {
     return null;
   }
   return { label: isOrganizer ? 'Remind me to confirm' : 'Notify me of the date', acceptOffer };

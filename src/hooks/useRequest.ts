@@ -17,7 +17,7 @@ interface RequestRunner {
   isPending: boolean;
 }
 
-export function useRequest(): RequestRunner {
+export function useRequest(retryMessage = 'That didn’t go through.'): RequestRunner {
   const showDialog = useDialog();
   const showSnackbar = useSnackbar();
   const [isPending, setIsPending] = useState(false);
@@ -29,7 +29,7 @@ export function useRequest(): RequestRunner {
   function promptForRetry(error: unknown): Promise<boolean> {
     return showDialog({
       title: getFailureTitle(error),
-      message: 'Nothing you entered is lost.',
+      message: retryMessage,
       confirmLabel: 'Try again',
       cancelLabel: 'Not now',
     });

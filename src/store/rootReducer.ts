@@ -6,6 +6,7 @@ import type { Device } from '@/services/device/device';
 import type { TaskQueue } from '@/utils/taskQueue';
 
 import { connectionSlice } from './slices/connectionSlice';
+import { createFormSlice } from './slices/createFormSlice';
 import { credentialsSlice } from './slices/credentialsSlice';
 import { entriesSlice } from './slices/entriesSlice';
 import { notificationsSlice } from './slices/notificationsSlice';
@@ -15,6 +16,7 @@ import { settingsSlice } from './slices/settingsSlice';
 export const rootReducer = combineSlices(
   api,
   connectionSlice,
+  createFormSlice,
   credentialsSlice,
   entriesSlice,
   notificationsSlice,

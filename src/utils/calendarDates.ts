@@ -2,7 +2,7 @@
 import { DateTime } from 'luxon';
 
 import { DATE_LOCALE, DAY_FORMAT, formatClockTime } from './localTime';
-import { resolveViewerZone } from './timeZones';
+import { resolveZone } from './timeZones';
 
 export interface DateRange {
   startDate: string;
@@ -19,7 +19,7 @@ export function formatIsoDate(dateTime: DateTime): string {
 
 /** Uses the system's zone if `zone` is empty, or newer than this device's zone data. */
 export function getToday(zone: string): string {
-  return formatIsoDate(DateTime.now().setZone(resolveViewerZone(zone, 'system')));
+  return formatIsoDate(DateTime.now().setZone(resolveZone(zone, 'system')));
 }
 
 export function addDays(date: string, dayCount: number): string {

@@ -1,6 +1,6 @@
 import type { EventDetails } from '@/services/api/generated';
 
-import { formatDate } from './calendarDates';
+import { formatDate, getToday } from './calendarDates';
 
 /** The reason shown beside a write that an expired event would refuse. */
 export const EXPIRED_NOTE = 'This event’s dates have passed';
@@ -19,11 +19,13 @@ export function canAnswer(event: EventDetails, hasAnswered: boolean): boolean {
   return isAcceptingAnswers(event) && (hasAnswered || !event.isFull);
 }
 
-/** `Reply by Fri 15 Jan`, or null if there is no such date or answers have closed. */
-export function formatReplyBy(event: EventDetails): string | null {
-  return event.replyByDate && isAcceptingAnswers(event)
-    ? `Reply by ${formatDate(event.replyByDate)}`
-    : null;
+/** `Reply by Fri 15 Jan` or `Replies were due Fri 15 Jan`. Null if unset, or if answers are closed. */
+export function formatReplyBy(event: EventDetails, request = 'Reply by'): string | null {
+  if (!event.replyByDate || !isAcceptingAnswers(event)) {
+    return null;
+  }
+  const hasPassed = event.replyByDate < getToday(event.tz);
+  return `${hasPassed ? 'Replies were due' : request} ${formatDate(event.replyByDate)}`;
 }
 
 export function getAnswerActionLabel(hasAnswered: boolean): string {

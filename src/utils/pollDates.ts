@@ -43,6 +43,11 @@ export function buildPollDates(
   });
 }
 
+/** A change of range can leave a response with no answers. */
+export function countAnsweredResponses({ responses }: Results): number {
+  return responses.filter(({ answers }) => Object.keys(answers).length > 0).length;
+}
+
 export function findConfirmedDate(event: EventDetails): EventDate | undefined {
   return event.dates.find(({ date }) => date === event.confirmedDate);
 }

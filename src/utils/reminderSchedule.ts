@@ -2,7 +2,7 @@ import { DateTime } from 'luxon';
 
 import { addDays, formatIsoDate } from './calendarDates';
 import { buildReminderContent, type OpenedEvent, type Reminder } from './notificationContent';
-import { resolveViewerZone } from './timeZones';
+import { resolveZone } from './timeZones';
 
 // iOS keeps at most 64 scheduled notifications. Each refresh extends the schedule.
 export const SCHEDULED_DAY_COUNT = 14;
@@ -35,7 +35,7 @@ export function planReminders(
 }
 
 function isPendingAt({ event, isOrganizer, hasAnswered }: OpenedEvent, instant: DateTime): boolean {
-  const eventZone = resolveViewerZone(event.tz, 'system');
+  const eventZone = resolveZone(event.tz, 'system');
   const isPast = formatIsoDate(instant.setZone(eventZone)) > event.endDate;
   return event.status === 'open' && !isPast && (isOrganizer || (!hasAnswered && !event.isFull));
 }

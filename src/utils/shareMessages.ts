@@ -5,12 +5,15 @@ import type {
   EventDetails,
   HeadCount,
   Menu,
+  Results,
 } from '@/services/api/generated';
 
 import { formatDietaryTotal } from './attendance';
-import { formatDate, formatDateRange } from './calendarDates';
+import { formatDateRange } from './calendarDates';
+import { formatReplyBy } from './eventStatus';
 import { formatInstant } from './localTime';
 import { rankVotedOptions } from './menuSummary';
+import { countAnsweredResponses } from './pollDates';
 import { formatCount, joinParts } from './text';
 import { getZoneCity } from './timeZones';
 
@@ -20,17 +23,18 @@ export function buildInvitationMessage(event: EventDetails): string {
   return joinLines([
     `${event.title} at ${event.place}, ${formatDateRange(event)}.`,
     'Which dates work for you? No app or account needed.',
-    formatReplyByRequest(event),
+    formatReplyBySentence(event),
     event.shareUrl,
   ]);
 }
 
-export function buildReminderMessage(event: EventDetails): string {
+export function buildReminderMessage(event: EventDetails, results: Results): string {
+  const answeredCount = countAnsweredResponses(results);
   return joinLines([
     `Have you picked your dates for ${event.title} yet?`,
-    event.responseCount > 0 &&
-      `${formatCount(event.responseCount, 'person has', 'people have')} answered so far.`,
-    formatReplyByRequest(event),
+    answeredCount > 0 &&
+      `${formatCount(answeredCount, 'person has', 'people have')} answered so far.`,
+    formatReplyBySentence(event),
     event.shareUrl,
   ]);
 }
@@ -79,8 +83,9 @@ function formatEventTime(event: EventDetails, date: EventDate, is12HourClock: bo
   return `${longDay} at ${time}`;
 }
 
-function formatReplyByRequest({ replyByDate }: EventDetails): string | null {
-  return replyByDate && `Please reply by ${formatDate(replyByDate)}.`;
+function formatReplyBySentence(event: EventDetails): string | null {
+  const replyBy = formatReplyBy(event, 'Please reply by');
+  return replyBy && `${replyBy}.`;
 }
 
 function joinLines(lines: (string | false | null)[]): string {

@@ -1,11 +1,11 @@
-import { getZoneCity, resolveViewerZone } from './timeZones';
+import { getZoneCity, resolveZone } from './timeZones';
 
 it.each([null, '', 'Etc/Unknown', 'GMT+1', '+01:00'])('falls back from the zone %j', (zone) => {
-  expect(resolveViewerZone(zone, 'Europe/Berlin')).toBe('Europe/Berlin');
+  expect(resolveZone(zone, 'Europe/Berlin')).toBe('Europe/Berlin');
 });
 
 it.each(['UTC', 'Asia/Calcutta', 'Europe/Kyiv'])('accepts the zone %s', (zone) => {
-  expect(resolveViewerZone(zone, 'Europe/Berlin')).toBe(zone);
+  expect(resolveZone(zone, 'Europe/Berlin')).toBe(zone);
 });
 
 it.each([

@@ -5,12 +5,9 @@ export function isNamedZone(zone: string | null | undefined): zone is string {
   return typeof zone === 'string' && /^[A-Za-z]/.test(zone) && IANAZone.create(zone).isValid;
 }
 
-/** Returns the zone in which times are shown: `deviceZone`, unless it is unusable. */
-export function resolveViewerZone(
-  deviceZone: string | null | undefined,
-  fallbackZone: string,
-): string {
-  return isNamedZone(deviceZone) ? deviceZone : fallbackZone;
+/** Returns `zone`, or `fallbackZone` if this device cannot use it. */
+export function resolveZone(zone: string | null | undefined, fallbackZone: string): string {
+  return isNamedZone(zone) ? zone : fallbackZone;
 }
 
 // Browsers and phones still report these zones by their former names.

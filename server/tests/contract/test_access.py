@@ -26,7 +26,7 @@ OWNER_OPERATIONS = ["deleteResponse", "getAttendance", "saveAttendance"]
 INVALID_TOKEN = (403, "invalid_token")
 
 
-def test_acceptance_check_10_delete_without_organizer_token_changes_nothing(client, scenario):
+def test_delete_without_organizer_token_changes_nothing(client, scenario):
     original_event = read_event(client, scenario.event)
 
     reply = client.delete(scenario.event.path, headers=scenario.participant.headers)

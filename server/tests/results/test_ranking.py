@@ -12,7 +12,7 @@ def create_answered_event(client, *answer_maps):
     return event
 
 
-def test_acceptance_check_4_highest_score_is_recommended(client):
+def test_highest_score_is_recommended(client):
     event = create_answered_event(
         client,
         {DATE_A: "yes", DATE_B: "yes"},
@@ -23,7 +23,7 @@ def test_acceptance_check_4_highest_score_is_recommended(client):
     assert read_results(client, event)["recommendedDates"] == [DATE_B]
 
 
-def test_acceptance_check_5_fewer_no_answers_break_tie(client):
+def test_fewer_no_answers_break_tie(client):
     event = create_answered_event(
         client, {DATE_A: "yes", DATE_B: "yes"}, {DATE_A: "yes", DATE_B: "yes"}, {DATE_A: "no"}
     )

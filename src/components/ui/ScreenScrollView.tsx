@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { type ScrollViewProps, StyleSheet } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { spacing } from '@/constants/theme';
@@ -7,7 +7,10 @@ import { spacing } from '@/constants/theme';
 // Room between the focused field and the keyboard, for the field's error and the pinned footer.
 const KEYBOARD_CLEARANCE = 130;
 
-export function ScreenScrollView({ contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
+export function ScreenScrollView({
+  contentContainerStyle,
+  ...props
+}: ComponentProps<typeof KeyboardAwareScrollView>): ReactNode {
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}

@@ -4,13 +4,13 @@ import { EventLoader } from '@/components/EventLoader';
 import { PrivateReadFallback } from '@/components/PrivateReadFallback';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackScreen } from '@/components/ui/StackScreen';
-import type { ScreenProps } from '@/constants/routes';
+import type { RouteProps } from '@/constants/routes';
 import type { EventData } from '@/hooks/useEventData';
 import { useAttendance } from '@/hooks/usePrivateReads';
 
 import { ATTENDANCE_TITLE, AttendanceForm } from './AttendanceForm';
 
-export function AttendanceScreen({ route }: ScreenProps<'Attendance'>): ReactNode {
+export function AttendanceScreen({ route }: RouteProps<'Attendance'>): ReactNode {
   return (
     <EventLoader slug={route.params.slug} title={ATTENDANCE_TITLE} skeletonHeights={[52, 120, 52]}>
       {(data) => <AttendanceContent data={data} />}

@@ -12,7 +12,7 @@ import { Panel } from '@/components/ui/Panel';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
-import type { ScreenProps } from '@/constants/routes';
+import type { RouteProps } from '@/constants/routes';
 import { useDevice } from '@/context/DeviceContext';
 import { useCopyText } from '@/hooks/useCopyText';
 import type { EventData } from '@/hooks/useEventData';
@@ -22,7 +22,7 @@ import { buildBookingMessage } from '@/utils/shareMessages';
 import { AttendeeGroups } from './AttendeeGroups';
 import { HeadCountCard } from './HeadCountCard';
 
-export function BookingScreen({ route }: ScreenProps<'Booking'>): ReactNode {
+export function BookingScreen({ route }: RouteProps<'Booking'>): ReactNode {
   return (
     <EventLoader slug={route.params.slug} title="Booking" skeletonHeights={[52, 120, 52]}>
       {(data) => <BookingContent data={data} />}
@@ -49,6 +49,7 @@ function BookingContent({ data }: { data: EventData }): ReactNode {
   if (!read.currentData) {
     return (
       <StackScreen title="Booking">
+        <StaleDataNotice data={data} />
         <HeadCountCard data={data} headCount={headCount} />
         <PrivateReadFallback read={read} />
       </StackScreen>

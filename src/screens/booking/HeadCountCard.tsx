@@ -9,11 +9,10 @@ import { Text } from '@/components/ui/Text';
 import { MAX_EXTRA_SEAT_COUNT } from '@/constants/limits';
 import type { EventData } from '@/hooks/useEventData';
 import { OFFLINE_NOTE, useIsOffline } from '@/hooks/useIsOffline';
-import { useRequest } from '@/hooks/useRequest';
 import type { HeadCount } from '@/services/api/generated';
-import { useAppDispatch } from '@/store/hooks';
-import { updateEvent } from '@/store/thunks/events';
 import { formatHeadCount, formatTableSize } from '@/utils/attendance';
+
+import { useExtraSeats } from './useExtraSeats';
 
 interface HeadCountCardProps {
   data: EventData;
@@ -21,16 +20,11 @@ interface HeadCountCardProps {
 }
 
 export function HeadCountCard({ data, headCount }: HeadCountCardProps): ReactNode {
-  const dispatch = useAppDispatch();
   const isOffline = useIsOffline();
-  const { runRequest, isPending } = useRequest();
+  const { seatCount, saveSeatCount } = useExtraSeats(data.event.slug, headCount.extraSeatCount);
   const seatsCaption = data.ownResponse
     ? 'For people who didn’t answer.'
     : 'You didn’t answer, so add one for yourself.';
-
-  function saveExtraSeats(extraSeatCount: number): Promise<void> {
-    return runRequest(() => dispatch(updateEvent(data.event.slug, { extraSeatCount })));
-  }
 
   return (
     <Card gap="large">
@@ -44,10 +38,10 @@ export function HeadCountCard({ data, headCount }: HeadCountCardProps): ReactNod
       <SectionHeading title="Extra seats" caption={isOffline ? OFFLINE_NOTE : seatsCaption}>
         <Stepper
           unit="extra seats"
-          value={headCount.extraSeatCount}
+          value={seatCount}
           maxValue={MAX_EXTRA_SEAT_COUNT}
-          disabled={isOffline || isPending}
-          onChange={saveExtraSeats}
+          disabled={isOffline}
+          onChange={saveSeatCount}
         />
       </SectionHeading>
     </Card>

@@ -54,7 +54,7 @@ function PlanningActions({ data }: { data: EventData }): ReactNode {
         <ListRow
           icon="chatbubble-ellipses-outline"
           label="Remind the group"
-          onPress={() => sharing.shareMessage(buildReminderMessage(event))}
+          onPress={() => sharing.shareMessage(buildReminderMessage(event, data.results))}
         />
       )}
       {isOrganizer && event.status === 'confirmed' && !event.isPast && (

@@ -56,6 +56,6 @@ function Detail({ icon, text }: { icon: IconName; text: string | null }): ReactN
 const styles = StyleSheet.create({
   card: { paddingTop: 36 },
   heading: { justifyContent: 'space-between' },
-  title: { flexShrink: 1 },
+  title: { maxWidth: '100%' },
   detail: { gap: 10 },
 });

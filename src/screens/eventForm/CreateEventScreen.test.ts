@@ -39,7 +39,7 @@ function acceptCreation() {
 beforeEach(acceptCreation);
 
 describe('validation', () => {
-  it('acceptance check 2: blocks Save with "Up to 31 days" for a 40-day range', async () => {
+  it('blocks Save with "Up to 31 days" for a 40-day range', async () => {
     await fillTextFields();
     await pressButton(/^Dates:/, 'Thursday 10 June 2027', 'Next month', 'Tuesday 20 July 2027');
     await pressButton('Done', 'Save');
@@ -48,13 +48,27 @@ describe('validation', () => {
     expect(server.getRequests('POST /events')).toEqual([]);
   });
 
-  it('shows an error for each empty field, and for a zone that the device lacks', async () => {
-    device.timeZone = 'Etc/Unknown';
+  it('shows an error for each empty field', async () => {
     await renderApp();
     await pressButton('New event', 'Save');
 
-    const errors = [/a title/, /a place/, /the dates/, /a time zone/, /your name/];
+    const errors = [/a title/, /a place/, /the dates/, /your name/];
     errors.forEach((name) => expect(screen.getByRole('alert', { name })).toBeOnTheScreen());
+  });
+
+  it('asks for a zone if the device has none', async () => {
+    device.timeZone = 'Etc/Unknown';
+    await fillForm();
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert', { name: 'Choose a time zone' })).toBeOnTheScreen();
+  });
+
+  it('says beside Save that a field is invalid', async () => {
+    await fillTextFields();
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert', { name: 'Check the highlighted fields' })).toBeOnTheScreen();
   });
 
   it('refuses a start date that passed while the form was open', async () => {
@@ -75,7 +89,7 @@ describe('validation', () => {
 });
 
 describe('saving', () => {
-  it('sends 19:00 and the device’s zone by default, and opens Share', async () => {
+  it('sends 19:00 and the device’s zone by default', async () => {
     await fillForm();
     await pressButton('Save');
 
@@ -91,6 +105,12 @@ describe('saving', () => {
         replyByDate: null,
       },
     ]);
+  });
+
+  it('opens Share', async () => {
+    await fillForm();
+    await pressButton('Save');
+
     expect(screen.getByRole('img', { name: 'QR code of the link' })).toBeOnTheScreen();
   });
 
@@ -144,6 +164,16 @@ describe('a creation without a reply', () => {
     expect(screen.getByText('You’re organising')).toBeOnTheScreen();
     expect(server.getRequests('POST /events')).toHaveLength(2);
     expect(countDistinctTokens()).toBe(1);
+  });
+
+  it('is not sent again on reconnection while its form is open', async () => {
+    server.setReply('POST /events', SERVER_ERROR);
+    await fillForm();
+    await pressButton('Save', 'Not now');
+    await setAirplaneMode(true);
+    await setAirplaneMode(false);
+
+    expect(server.getRequests('POST /events')).toHaveLength(1);
   });
 
   it('is not sent again once it is discarded', async () => {

@@ -1,22 +1,23 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { SaveFooter } from '@/components/SaveFooter';
 import { COVER_IDS } from '@/constants/covers';
-import type { ScreenProps } from '@/constants/routes';
+import type { RouteProps } from '@/constants/routes';
 import { useDevice } from '@/context/DeviceContext';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { generateToken } from '@/services/storage/credentialStorage';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectEvent } from '@/store/selectors';
+import { setCreateFormOpen } from '@/store/slices/createFormSlice';
 import { savePendingCreation } from '@/store/thunks/credentials';
 import { createEvent } from '@/store/thunks/events';
-import { resolveViewerZone } from '@/utils/timeZones';
+import { resolveZone } from '@/utils/timeZones';
 
 import { EventForm } from './EventForm';
 import { EMPTY_DATES, getFormValues } from './eventFormSchema';
 import { useEventForm } from './useEventForm';
 
-export function CreateEventScreen({ navigation, route }: ScreenProps<'CreateEvent'>): ReactNode {
+export function CreateEventScreen({ navigation, route }: RouteProps<'CreateEvent'>): ReactNode {
   const dispatch = useAppDispatch();
   const { locale } = useDevice();
   const defaultName = useAppSelector((state) => state.settings.defaultName);
@@ -27,12 +28,17 @@ export function CreateEventScreen({ navigation, route }: ScreenProps<'CreateEven
   const pendingCreation = useAppSelector((state) => state.credentials.pendingCreation);
   const [organizerToken] = useState(() => pendingCreation?.organizerToken ?? generateToken());
 
+  useEffect(() => {
+    dispatch(setCreateFormOpen(true));
+    return () => void dispatch(setCreateFormOpen(false));
+  }, [dispatch]);
+
   const { form } = useEventForm(() => ({
     coverId: COVER_IDS[Math.floor(Math.random() * COVER_IDS.length)] ?? 'pizza',
     title: '',
     place: '',
     meetTime: '19:00',
-    tz: resolveViewerZone(locale.getTimeZone(), ''),
+    tz: resolveZone(locale.getTimeZone(), ''),
     ...(template && getFormValues(template)),
     ...EMPTY_DATES,
     organizerName: defaultName,

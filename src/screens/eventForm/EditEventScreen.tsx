@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { EventLoader } from '@/components/EventLoader';
 import { SaveFooter } from '@/components/SaveFooter';
-import type { ScreenProps } from '@/constants/routes';
+import type { RouteProps } from '@/constants/routes';
 import { useDialog } from '@/context/DialogContext';
 import { useSnackbar } from '@/context/SnackbarContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -17,7 +17,7 @@ import { EventForm } from './EventForm';
 import { EMPTY_DATES, type EventFormValues, getFormValues } from './eventFormSchema';
 import { useEventForm } from './useEventForm';
 
-export function EditEventScreen({ route }: ScreenProps<'EditEvent'>): ReactNode {
+export function EditEventScreen({ route }: RouteProps<'EditEvent'>): ReactNode {
   const { slug, shouldUnconfirm = false } = route.params;
   return (
     <EventLoader slug={slug} title="Edit event" skeletonHeights={[52, 52, 100, 52, 52]}>
@@ -66,6 +66,7 @@ function EditEventContent({
   return (
     <EventForm
       title={shouldUnconfirm ? 'Pick new dates' : 'Edit event'}
+      notice={shouldUnconfirm && 'The dates have passed. Pick new ones to reopen answers.'}
       form={form}
       footer={<SaveFooter submission={submission} event={event} />}
       isScheduleLocked={event.status === 'confirmed' && !shouldUnconfirm}

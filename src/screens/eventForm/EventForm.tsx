@@ -17,6 +17,8 @@ interface EventFormProps {
   title: string;
   form: UseFormReturn<EventFormValues>;
   footer: ReactNode;
+  /** Shown above the fields. */
+  notice?: string | false;
   /** The dates, time and zone of a confirmed event cannot change. */
   isScheduleLocked?: boolean;
 }
@@ -25,6 +27,7 @@ export function EventForm({
   title,
   form,
   footer,
+  notice,
   isScheduleLocked = false,
 }: EventFormProps): ReactNode {
   return (
@@ -32,6 +35,7 @@ export function EventForm({
       <Header title={title} variant="form" />
       <FormProvider {...form}>
         <ScreenScrollView>
+          {notice && <Notice icon="time-outline" message={notice} />}
           <CoverPicker />
           <FormTextField
             control={form.control}

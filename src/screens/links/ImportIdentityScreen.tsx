@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Footer } from '@/components/ui/Footer';
 import { Notice } from '@/components/ui/Notice';
 import { StackScreen } from '@/components/ui/StackScreen';
-import type { ScreenProps } from '@/constants/routes';
+import type { RouteProps } from '@/constants/routes';
 import { useSnackbar } from '@/context/SnackbarContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { EventData } from '@/hooks/useEventData';
@@ -25,7 +25,7 @@ import { useVerifiedIdentity } from './useVerifiedIdentity';
 
 const TITLE = 'Private link';
 
-export function ImportIdentityScreen({ route }: ScreenProps<'ImportIdentity'>): ReactNode {
+export function ImportIdentityScreen({ route }: RouteProps<'ImportIdentity'>): ReactNode {
   return (
     <EventLoader slug={route.params.slug} title={TITLE} skeletonHeights={[52, 120, 52]}>
       {(data) => <LinkVerifier data={data} link={route.params} />}

@@ -9,7 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { Text } from '@/components/ui/Text';
-import type { ScreenProps } from '@/constants/routes';
+import type { RouteProps } from '@/constants/routes';
 import { useCopyText } from '@/hooks/useCopyText';
 import type { EventData } from '@/hooks/useEventData';
 import { useAppSelector } from '@/store/hooks';
@@ -19,7 +19,7 @@ import { joinParts } from '@/utils/text';
 
 const TITLE = 'Another device';
 
-export function PrivateLinkScreen({ route }: ScreenProps<'PrivateLink'>): ReactNode {
+export function PrivateLinkScreen({ route }: RouteProps<'PrivateLink'>): ReactNode {
   return (
     <EventLoader slug={route.params.slug} title={TITLE} skeletonHeights={[220, 52]}>
       {(data) => <PrivateLinkContent data={data} />}

@@ -21,7 +21,15 @@ import { createTextSchema, isSameText } from '@/utils/text';
 
 const labelSchema = createTextSchema(MAX_OPTION_LABEL_LENGTH, 'Enter a dish');
 
-export function AddOptionFooter({ data: { event, menu } }: { data: EventData }): ReactNode {
+interface AddOptionFooterProps {
+  data: EventData;
+  onAdded(): void;
+}
+
+export function AddOptionFooter({
+  data: { event, menu },
+  onAdded,
+}: AddOptionFooterProps): ReactNode {
   const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
   const isOffline = useIsOffline();
@@ -52,6 +60,7 @@ export function AddOptionFooter({ data: { event, menu } }: { data: EventData }):
         // Text typed while the request was in flight is kept.
         setText((currentText) => (currentText === text ? '' : currentText));
         haptics.playSuccess();
+        onAdded();
         showSnackbar({ message: `${label} is on the menu` });
       });
     }

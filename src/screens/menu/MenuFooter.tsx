@@ -10,16 +10,17 @@ import { AddOptionFooter } from './AddOptionFooter';
 interface MenuFooterProps {
   data: EventData;
   onAnswer(): void;
+  onOptionAdded(): void;
 }
 
-export function MenuFooter({ data, onAnswer }: MenuFooterProps): ReactNode {
+export function MenuFooter({ data, onAnswer, onOptionAdded }: MenuFooterProps): ReactNode {
   const { event, isOrganizer, ownResponse } = data;
 
   if (isEventExpired(event)) {
     return <Footer note={EXPIRED_NOTE} />;
   }
   if (isOrganizer || ownResponse) {
-    return <AddOptionFooter data={data} />;
+    return <AddOptionFooter data={data} onAdded={onOptionAdded} />;
   }
   if (!canAnswer(event, false)) {
     return <Footer note="Only people who answered can vote or suggest a dish" />;

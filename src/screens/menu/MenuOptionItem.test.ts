@@ -36,12 +36,17 @@ beforeEach(async () => {
   await openMenu('answeredOrganizer');
 });
 
-it('sends hasVoted with the edit token, and keeps the vote', async () => {
+it('sends hasVoted with the edit token', async () => {
   await tapSushi();
 
   expect(server.getRequests(VOTE_ROUTE)).toMatchObject([
     { id: 'sushi', token: EDIT_TOKEN, body: { hasVoted: true } },
   ]);
+});
+
+it('keeps a vote that the server accepts', async () => {
+  await tapSushi();
+
   expect(getOption('Sushi, 2 votes')).toBeChecked();
 });
 

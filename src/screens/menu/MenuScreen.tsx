@@ -1,5 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { DietaryTotalsCard } from '@/components/DietaryTotalsCard';
 import { EventLoader } from '@/components/EventLoader';
@@ -13,7 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import type { ScreenProps } from '@/constants/routes';
+import type { RouteProps } from '@/constants/routes';
 import { spacing } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { EventData } from '@/hooks/useEventData';
@@ -25,7 +26,7 @@ import { MenuFooter } from './MenuFooter';
 import { MenuOptionItem } from './MenuOptionItem';
 import { canDeleteOption } from './menuRights';
 
-export function MenuScreen({ route }: ScreenProps<'Menu'>): ReactNode {
+export function MenuScreen({ route }: RouteProps<'Menu'>): ReactNode {
   return (
     <EventLoader slug={route.params.slug} title="Menu" skeletonHeights={[56, 56, 56, 56]}>
       {(data) => <MenuContent data={data} />}
@@ -37,14 +38,22 @@ function MenuContent({ data }: { data: EventData }): ReactNode {
   const navigation = useAppNavigation();
   const dietaryTotals = useBookingSummary(data).currentData?.dietaryTotals ?? [];
   const [isEditing, setIsEditing] = useState(false);
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const { event, menu, ownResponse, isOrganizer } = data;
+
+  function scrollToNewOption(): void {
+    // The store renders the new option on the next frame.
+    requestAnimationFrame(() => scrollView.current?.scrollToEnd());
+  }
 
   function openRespond(): void {
     navigation.navigate('Respond', { slug: event.slug }, { pop: true });
   }
 
   return (
-    <Screen footer={<MenuFooter data={data} onAnswer={openRespond} />}>
+    <Screen
+      footer={<MenuFooter data={data} onAnswer={openRespond} onOptionAdded={scrollToNewOption} />}
+    >
       <Header title="Menu">
         {menu.options.some((option) => canDeleteOption(data, option)) && (
           <IconButton
@@ -55,7 +64,7 @@ function MenuContent({ data }: { data: EventData }): ReactNode {
           />
         )}
       </Header>
-      <ScreenScrollView keyboardDismissMode="on-drag">
+      <ScreenScrollView ref={scrollView} keyboardDismissMode="on-drag">
         <StaleDataNotice data={data} />
         <Card gap="small" style={styles.card}>
           <Column style={styles.heading}>

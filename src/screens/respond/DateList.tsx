@@ -39,7 +39,7 @@ export function DateList({ data, isReadOnly }: DateListProps): ReactNode {
   return (
     <>
       <SectionHeading
-        title="When can you come?"
+        title={isReadOnly ? 'The dates' : 'When can you come?'}
         caption={joinParts(
           [`Shown in ${getZoneCity(display.viewerZone)} time`, formatReplyBy(event)],
           '\n',

@@ -32,9 +32,17 @@ export const DateRow = memo(function DateRow({
 }: DateRowProps): ReactNode {
   const { field } = useController({ control, name: `answers.${date.date}` });
   const caption = joinParts([date.labels.time, date.isPast ? 'Passed' : `${date.yesCount} yes`]);
+  const isStarred = date.isRecommended && !isReadOnly;
   const conflict = conflictTitle !== undefined && joinParts(['Busy', conflictTitle], ': ');
   const label = joinParts(
-    [date.labels.day, caption, date.isRecommended && 'Recommended', date.eventDayNote, conflict],
+    [
+      date.labels.day,
+      caption,
+      date.isConfirmed && 'Confirmed',
+      isStarred && 'Recommended',
+      date.eventDayNote,
+      conflict,
+    ],
     ', ',
   );
 
@@ -46,7 +54,8 @@ export const DateRow = memo(function DateRow({
           <Text variant="detail" color="textMuted" style={styles.caption}>
             {caption}
           </Text>
-          {date.isRecommended && <Icon name="star" size={12} color="textMuted" />}
+          {isStarred && <Icon name="star" size={12} color="textMuted" />}
+          {date.isConfirmed && <Icon name="checkmark-circle" size={16} color="yes" />}
         </Row>
         {date.eventDayNote && (
           <Text variant="caption" color="textMuted">

@@ -13,7 +13,7 @@ import type { FormSubmission } from '@/hooks/useFormSubmission';
 import { OFFLINE_NOTE, useIsOffline } from '@/hooks/useIsOffline';
 import type { PollDate } from '@/utils/pollDates';
 
-import { countAnswers, NO_ANSWERS_ERROR, type ResponseFormValues } from './responseForm';
+import { countAnsweredDates, NO_ANSWERS_ERROR, type ResponseFormValues } from './responseForm';
 
 interface SubmitFooterProps {
   dates: PollDate[];
@@ -24,7 +24,7 @@ export function SubmitFooter({ dates, submission }: SubmitFooterProps): ReactNod
   const isOffline = useIsOffline();
   const { control } = useFormContext<ResponseFormValues>();
   const { isSubmitted } = useFormState({ control });
-  const answerCount = countAnswers(dates, useWatch({ control, name: 'answers' }));
+  const answerCount = countAnsweredDates(dates, useWatch({ control, name: 'answers' }));
 
   return (
     <Footer

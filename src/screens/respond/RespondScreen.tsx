@@ -5,7 +5,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { EventLoader } from '@/components/EventLoader';
 import { StaleDataNotice } from '@/components/StaleDataNotice';
 import { StackScreen } from '@/components/ui/StackScreen';
-import type { ScreenProps } from '@/constants/routes';
+import type { RouteProps } from '@/constants/routes';
 import { useSnackbar } from '@/context/SnackbarContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { EventData } from '@/hooks/useEventData';
@@ -22,7 +22,7 @@ import { RespondNotice } from './RespondNotice';
 import { buildDraftAnswers, createResponseSchema, getApplicableAnswers } from './responseForm';
 import { StopRemindersCard } from './StopRemindersCard';
 
-export function RespondScreen({ route }: ScreenProps<'Respond'>): ReactNode {
+export function RespondScreen({ route }: RouteProps<'Respond'>): ReactNode {
   return (
     <EventLoader
       slug={route.params.slug}
@@ -45,7 +45,7 @@ function RespondContent({ data }: { data: EventData }): ReactNode {
 
   const form = useForm({
     values: {
-      name: ownResponse?.name ?? defaultName,
+      name: ownResponse?.name ?? (data.isOrganizer ? event.organizerName : defaultName),
       answers: buildDraftAnswers(dates, ownResponse?.answers ?? {}),
     },
     resetOptions: KEEP_EDITS,
@@ -70,9 +70,8 @@ function RespondContent({ data }: { data: EventData }): ReactNode {
 
   return (
     <FormProvider {...form}>
-      <StackScreen title="Your answers" footer={footer}>
+      <StackScreen title="Your answers" notice={<RespondNotice data={data} />} footer={footer}>
         <StaleDataNotice data={data} />
-        <RespondNotice data={data} />
         <NameCard data={data} isReadOnly={isReadOnly} />
         <DateList data={data} isReadOnly={isReadOnly} />
         {!isReadOnly && <StopRemindersCard data={data} />}

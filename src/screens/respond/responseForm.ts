@@ -21,7 +21,7 @@ export function createResponseSchema(
     name: nameSchema,
     answers: z
       .record(z.string(), z.enum(ANSWERS).nullish())
-      .refine((answers) => countAnswers(dates, answers) > 0, NO_ANSWERS_ERROR),
+      .refine((answers) => countAnsweredDates(dates, answers) > 0, NO_ANSWERS_ERROR),
   });
 }
 
@@ -44,6 +44,6 @@ export function getApplicableAnswers(
   return answers;
 }
 
-export function countAnswers(dates: EventDate[], draftAnswers: DraftAnswers): number {
+export function countAnsweredDates(dates: EventDate[], draftAnswers: DraftAnswers): number {
   return Object.keys(getApplicableAnswers(dates, draftAnswers)).length;
 }

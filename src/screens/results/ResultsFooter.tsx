@@ -12,14 +12,11 @@ export function ResultsFooter({ data }: { data: EventData }): ReactNode {
   const navigation = useAppNavigation();
   const isOffline = useIsOffline();
   const { event, isOrganizer } = data;
+  const params = { slug: event.slug };
   const hasAnswered = data.ownResponse !== null;
   const hasAnswerButton = canAnswer(event, hasAnswered);
   const hasConfirmButton = isOrganizer && isAcceptingAnswers(event);
   const isAnsweringNext = hasAnswerButton && !hasAnswered && !isOrganizer;
-
-  function openScreen(screen: 'Respond' | 'Event'): void {
-    navigation.navigate(screen, { slug: event.slug }, { pop: true });
-  }
 
   return (
     <Footer note={isOffline && (hasAnswerButton || hasConfirmButton) && OFFLINE_NOTE}>
@@ -29,7 +26,7 @@ export function ResultsFooter({ data }: { data: EventData }): ReactNode {
           label={getAnswerActionLabel(hasAnswered)}
           variant={isAnsweringNext ? 'primary' : 'secondary'}
           disabled={isOffline}
-          onPress={() => openScreen('Respond')}
+          onPress={() => navigation.navigate('Respond', params, { pop: true })}
         />
       )}
       {hasConfirmButton ? (
@@ -39,7 +36,7 @@ export function ResultsFooter({ data }: { data: EventData }): ReactNode {
           fill
           label="View event"
           variant={isAnsweringNext ? 'secondary' : 'primary'}
-          onPress={() => openScreen('Event')}
+          onPress={() => navigation.popTo('Event', params)}
         />
       )}
     </Footer>

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useMemo, useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { Animated, type ScrollView, StyleSheet, View } from 'react-native';
 
 import type { EventData } from '@/hooks/useEventData';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -8,6 +8,7 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { DateHeaderRow } from './DateHeaderRow';
 import {
   computeColumnWidths,
+  computeRevealOffset,
   type GridLayout,
   MIN_SCROLLING_ROW_COUNT,
   ROW_HEIGHT,
@@ -41,8 +42,21 @@ export function ResultsGrid({ data, width, onSelectDate }: ResultsGridProps): Re
     [width, dates.length, scrollOffset],
   );
 
+  const scrollView = useRef<ScrollView>(null);
+  const hasRevealed = useRef(false);
+
+  function revealHighlightedDate(): void {
+    const date = data.confirmedDate ?? data.bestDate;
+    if (date && !hasRevealed.current) {
+      const x = computeRevealOffset(width, dates.length, dates.indexOf(date));
+      scrollView.current?.scrollTo({ x });
+    }
+    hasRevealed.current = true;
+  }
+
   return (
     <Animated.ScrollView
+      ref={scrollView}
       horizontal
       bounces={false}
       overScrollMode="never"
@@ -51,6 +65,7 @@ export function ResultsGrid({ data, width, onSelectDate }: ResultsGridProps): Re
       scrollEventThrottle={1}
       style={styles.scrollView}
       contentContainerStyle={{ width: layout.nameWidth + layout.columnsWidth }}
+      onContentSizeChange={revealHighlightedDate}
       onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollOffset } } }], {
         useNativeDriver: true,
       })}

@@ -49,10 +49,15 @@ function getContainersByRole(role: string) {
 }
 
 describe('grid', () => {
-  it('has a column header for each date, and labels the recommended one', async () => {
+  it('has a column header for each date', async () => {
     await openResults('organizer');
 
     expect(getContainersByRole('columnheader')).toHaveLength(3);
+  });
+
+  it('labels the recommended date', async () => {
+    await openResults('organizer');
+
     expect(getButton(/Recommended/)).toHaveAccessibleName(/^Fri 11 Jun/);
   });
 
@@ -85,16 +90,24 @@ describe('grid', () => {
     }
   });
 
-  it('keeps "(2)" apart from a long name, and shows the whole name on a tap', async () => {
+  it('keeps "(2)" apart from a long name', async () => {
     const name = 'W'.repeat(30);
     const duplicateRow = buildRow(name, { id: 'duplicate', displayName: `${name} (2)` });
     const responses = [buildRow('李'), buildRow('Jo'), buildRow(name), duplicateRow];
     await openResults('organizer', { results: { responses } });
-    await pressButton(`${name} (2)`);
 
-    for (const text of ['李', 'Jo', '(2)', `${name} (2)`]) {
+    for (const text of ['李', 'Jo', '(2)']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
+  });
+
+  it('shows a whole name on a tap', async () => {
+    const name = 'W'.repeat(30);
+    const responses = [buildRow(name, { displayName: `${name} (2)` })];
+    await openResults('organizer', { results: { responses } });
+    await pressButton(`${name} (2)`);
+
+    expect(screen.getByText(`${name} (2)`)).toBeOnTheScreen();
   });
 
   it('lists who said what when a date is tapped', async () => {

@@ -10,7 +10,7 @@ import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
-import type { ScreenProps } from '@/constants/routes';
+import type { RouteProps } from '@/constants/routes';
 import { spacing } from '@/constants/theme';
 import type { EventData } from '@/hooks/useEventData';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -23,7 +23,7 @@ import { ResultsFooter } from './ResultsFooter';
 // In a shorter window, or with large text, the banner would leave the grid no room for its rows.
 const MIN_HEIGHT_FOR_BANNER = 640;
 
-export function ResultsScreen({ route }: ScreenProps<'Results'>): ReactNode {
+export function ResultsScreen({ route }: RouteProps<'Results'>): ReactNode {
   return (
     <EventLoader
       slug={route.params.slug}

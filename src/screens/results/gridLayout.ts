@@ -32,3 +32,15 @@ export function computeColumnWidths(
   const columnsWidth = Math.min(availableWidth, MAX_COLUMN_WIDTH * dateCount);
   return { nameWidth: viewportWidth - columnsWidth, columnsWidth };
 }
+
+/** The smallest scroll offset, in whole columns, at which the column at `columnIndex` is in view. */
+export function computeRevealOffset(
+  viewportWidth: number,
+  dateCount: number,
+  columnIndex: number,
+): number {
+  const { nameWidth, columnsWidth } = computeColumnWidths(viewportWidth, dateCount);
+  const columnWidth = columnsWidth / dateCount;
+  const overflowWidth = nameWidth + (columnIndex + 1) * columnWidth - viewportWidth;
+  return Math.max(Math.ceil(Math.round(overflowWidth) / columnWidth), 0) * columnWidth;
+}

@@ -20,7 +20,7 @@ import { formatTimeOfDay } from '@/utils/calendarDates';
 const PERMISSION_LABELS: Record<NotificationPermission, string> = {
   granted: 'Allowed',
   denied: 'Not allowed',
-  undetermined: 'Not allowed yet',
+  undetermined: 'Not set up',
 };
 
 export function ReminderCard(): ReactNode {

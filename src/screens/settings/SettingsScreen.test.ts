@@ -35,7 +35,7 @@ async function openOrganizerSettings() {
 }
 
 describe('daily reminder', () => {
-  it('acceptance check 11: asks to allow notifications and schedules nothing if denied', async () => {
+  it('asks to allow notifications and schedules nothing if denied', async () => {
     device.notifications.permission = 'denied';
     await openOrganizerSettings();
     await pressControl('switch', 'Daily reminder');
@@ -51,6 +51,13 @@ describe('daily reminder', () => {
 
     expect(device.notifications.promptCount).toBe(1);
     expect(screen.getByText('Allowed')).toBeOnTheScreen();
+  });
+
+  it('is offered to an organiser who has already allowed notifications', async () => {
+    device.notifications.permission = 'granted';
+    await openEvent('organizer');
+
+    expect(screen.getByRole('button', { name: 'Remind me to confirm' })).toBeOnTheScreen();
   });
 
   it('is turned on by the offer on the organiser’s Event screen', async () => {
@@ -120,13 +127,20 @@ describe('Forget this device', () => {
     expect(screen.getByText(/lose their organiser.*Team dinner/)).toBeOnTheScreen();
   });
 
-  it('removes every local record, and no record of the server’s but the device’s', async () => {
+  it('deletes only the device’s record from the server', async () => {
     await openOrganizerSettings();
     await forgetDevice();
 
     const writes = server.requests.filter(({ route }) => !route.startsWith('GET'));
     expect(writes).toMatchObject([{ route: 'DELETE /devices/*' }]);
-    for (const value of [SLUG, EDIT_TOKEN, ORGANIZER_TOKEN, writes[0]?.token]) {
+  });
+
+  it('removes every local record', async () => {
+    await openOrganizerSettings();
+    await forgetDevice();
+
+    const deviceId = server.getRequests('DELETE /devices/*')[0]?.token;
+    for (const value of [SLUG, EDIT_TOKEN, ORGANIZER_TOKEN, deviceId]) {
       expect(dumpSecureStorage() + (await dumpAsyncStorage())).not.toContain(value);
     }
   });

@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import type { ScreenProps } from '@/constants/routes';
+import type { RouteProps } from '@/constants/routes';
 import { spacing } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCopyText } from '@/hooks/useCopyText';
@@ -22,7 +22,7 @@ import { useShareEvent } from '@/hooks/useShareEvent';
 import { formatSchedule } from '@/utils/pollDates';
 import { joinParts } from '@/utils/text';
 
-export function ShareScreen({ route }: ScreenProps<'Share'>): ReactNode {
+export function ShareScreen({ route }: RouteProps<'Share'>): ReactNode {
   return (
     <EventLoader
       slug={route.params.slug}

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { MAX_DATE_COUNT } from '@/constants/limits';
 import type { BusyPeriod } from '@/utils/calendarConflicts';
-import { resolveViewerZone } from '@/utils/timeZones';
+import { resolveZone } from '@/utils/timeZones';
 
 import { locale } from './locale';
 
@@ -36,7 +36,7 @@ export const calendar: CalendarAdapter = {
 
   async saveEntry(entry, existingId) {
     // iOS rejects a zone that is newer than its zone data.
-    const details = { ...entry, timeZone: resolveViewerZone(entry.timeZone, 'UTC') };
+    const details = { ...entry, timeZone: resolveZone(entry.timeZone, 'UTC') };
     const existingEvent = (await findEventById(existingId)) ?? (await findEventByNotes(entry));
     if (existingEvent) {
       await existingEvent.update(details);
@@ -113,7 +113,7 @@ function parseBoundary(boundary: string | Date, isAllDay: boolean): Date {
   }
   // On Android, an all-day entry starts and ends at midnight UTC.
   return DateTime.fromJSDate(date, { zone: 'utc' })
-    .setZone(resolveViewerZone(locale.getTimeZone(), 'system'), { keepLocalTime: true })
+    .setZone(resolveZone(locale.getTimeZone(), 'system'), { keepLocalTime: true })
     .toJSDate();
 }
 

@@ -3,14 +3,24 @@ import { hasErrorCode } from '@/services/api/errors';
 import type { AppThunk, RootState } from '@/store/rootReducer';
 import { selectEvent, selectResponseId, selectResults } from '@/store/selectors';
 
-type ReadName = 'getEvent' | 'getResults' | 'getMenu' | 'getOwnResponse' | 'getBookingSummary';
+interface Read {
+  name:
+    | 'getEvent'
+    | 'getResults'
+    | 'getMenu'
+    | 'getOwnResponse'
+    | 'getAttendance'
+    | 'getBookingSummary';
+  argument: { slug: string } | { id: string };
+}
 
 /** Refetches every read of the event. */
 export function invalidateEvent(slug: string): AppThunk<void> {
   return (dispatch, getState) => {
-    for (const readName of [...selectResultReadNames(getState(), slug), 'getMenu' as const]) {
-      void dispatch(refetchRead(readName, slug));
+    for (const read of selectResultReads(getState(), slug)) {
+      void dispatch(refetchRead(read));
     }
+    void dispatch(refetchRead({ name: 'getMenu', argument: { slug } }));
   };
 }
 
@@ -19,8 +29,8 @@ export function invalidateOlderResults(slug: string, revision: number): AppThunk
   return (dispatch, getState) => {
     const reads = [selectEvent(getState(), slug), selectResults(getState(), slug)];
     if (reads.some((read) => !read || read.revision < revision)) {
-      for (const readName of selectResultReadNames(getState(), slug)) {
-        void dispatch(refetchRead(readName, slug));
+      for (const read of selectResultReads(getState(), slug)) {
+        void dispatch(refetchRead(read));
       }
     }
   };
@@ -35,25 +45,33 @@ export function refetchVisibleReads(): AppThunk {
 }
 
 /** Not tag invalidation: that evicts a read that no screen shows, which is still needed offline. */
-function refetchRead(readName: ReadName, slug: string): AppThunk {
+function refetchRead({ name, argument }: Read): AppThunk {
   return async (dispatch) => {
     // A read in flight can predate the change, so a new one follows it.
-    const earlierRead = await dispatch(api.util.getRunningQueryThunk(readName, { slug }));
+    const earlierRead = await dispatch(api.util.getRunningQueryThunk(name, argument));
     // After a timeout, a new read would hide the retry prompt for another timeout.
     if (!hasErrorCode(earlierRead?.error, 'timeout')) {
-      await dispatch(api.util.prefetch(readName, { slug }, { force: true }));
+      await dispatch(api.util.prefetch(name, argument, { force: true }));
     }
   };
 }
 
 /** The reads of this device that a change to the event or to a response can affect. */
-function selectResultReadNames(state: RootState, slug: string): ReadName[] {
-  const readNames: ReadName[] = ['getEvent', 'getResults'];
-  if (selectResponseId(state, slug)) {
-    readNames.push('getOwnResponse');
+function selectResultReads(state: RootState, slug: string): Read[] {
+  const { getAttendance, getBookingSummary } = api.endpoints;
+  const id = selectResponseId(state, slug);
+  const reads: Read[] = [
+    { name: 'getEvent', argument: { slug } },
+    { name: 'getResults', argument: { slug } },
+  ];
+  if (id) {
+    reads.push({ name: 'getOwnResponse', argument: { slug } });
   }
-  if (!api.endpoints.getBookingSummary.select({ slug })(state).isUninitialized) {
-    readNames.push('getBookingSummary');
+  if (id && !getAttendance.select({ id })(state).isUninitialized) {
+    reads.push({ name: 'getAttendance', argument: { id } });
   }
-  return readNames;
+  if (!getBookingSummary.select({ slug })(state).isUninitialized) {
+    reads.push({ name: 'getBookingSummary', argument: { slug } });
+  }
+  return reads;
 }

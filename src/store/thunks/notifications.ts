@@ -10,7 +10,7 @@ import { selectIsDeviceTheSender, updateNotifications } from '@/store/slices/not
 import { buildConfirmationNotice } from '@/utils/notificationContent';
 import { findConfirmedDate } from '@/utils/pollDates';
 import { planReminders } from '@/utils/reminderSchedule';
-import { resolveViewerZone } from '@/utils/timeZones';
+import { resolveZone } from '@/utils/timeZones';
 
 export function readNotificationPermission(): AppThunk {
   return async (dispatch, _getState, { device }) => {
@@ -66,7 +66,7 @@ function registerDevice(): AppThunk<Promise<boolean>> {
     if (pushToken === null && !isPushEnabled) {
       return false;
     }
-    const tz = resolveViewerZone(device.locale.getTimeZone(), 'UTC');
+    const tz = resolveZone(device.locale.getTimeZone(), 'UTC');
     const deviceRegistration = { ...selectRegistration(getState()), pushToken, tz };
     const { data } = await dispatch(api.endpoints.registerDevice.initiate({ deviceRegistration }));
     if (!data || data.pushEnabled === isPushEnabled) {
@@ -94,7 +94,7 @@ function selectRegistration(state: RootState): Omit<DeviceRegistration, 'pushTok
 function scheduleReminders(): AppThunk {
   return async (dispatch, getState, { device }) => {
     const state = getState();
-    const now = DateTime.now().setZone(resolveViewerZone(device.locale.getTimeZone(), 'system'));
+    const now = DateTime.now().setZone(resolveZone(device.locale.getTimeZone(), 'system'));
     const deliveredToday = state.notifications.reminderTimestamps.filter(
       (timestamp) => timestamp >= now.startOf('day').toMillis() && timestamp <= now.toMillis(),
     );
@@ -124,7 +124,7 @@ function announceConfirmations(): AppThunk {
       if (hasAnswered && !isOrganizer && selectIsDeviceTheSender(state)) {
         const notice = buildConfirmationNotice(event, startsAt, {
           eventZone: event.tz,
-          viewerZone: resolveViewerZone(device.locale.getTimeZone(), event.tz),
+          viewerZone: resolveZone(device.locale.getTimeZone(), event.tz),
           is12HourClock: state.settings.is12HourClock,
         });
         await device.notifications.showNotification(notice);

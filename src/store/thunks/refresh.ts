@@ -18,7 +18,7 @@ function refreshEntries(): AppThunk {
     const state = getState();
     const requests: Promise<unknown>[] = [];
 
-    if (state.credentials.pendingCreation) {
+    if (state.credentials.pendingCreation && !state.createForm.isOpen) {
       requests.push(dispatch(createEvent(state.credentials.pendingCreation)));
     }
     for (const { slug } of Object.values(state.entries).filter((entry) =>
