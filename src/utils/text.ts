@@ -11,8 +11,13 @@ export function countCodePoints(text: string): number {
   return [...normalizeText(text)].length;
 }
 
+/** Ignores letter case, and the invisible format characters that pasted text can carry. */
 export function isSameText(first: string, second: string): boolean {
-  return normalizeText(first).toLowerCase() === normalizeText(second).toLowerCase();
+  return foldCase(first) === foldCase(second);
+}
+
+function foldCase(text: string): string {
+  return normalizeText(text.replace(/\p{Cf}/gu, '')).toLowerCase();
 }
 
 /** Without `emptyMessage`, empty text is valid. */
