@@ -1,3 +1,4 @@
+import hashlib
 from collections.abc import Callable, Hashable
 from threading import Condition
 from typing import NamedTuple
@@ -11,6 +12,8 @@ ENTRY_OVERHEAD_BYTES = 1024
 
 class CacheEntry(NamedTuple):
     body: bytes
+    # A hash of `body`. A revision can get another body after a release or a restored backup.
+    etag: str
     byte_count: int
 
 
@@ -26,11 +29,12 @@ class RenderCache:
         memoize = cached(entries, key=lambda key, _render_body: key, condition=Condition())
         self._get_entry = memoize(_render_entry)
 
-    def get_or_render(self, key: Hashable, render_body: Callable[[], bytes]) -> bytes:
-        return self._get_entry(key, render_body).body
+    def get_or_render(self, key: Hashable, render_body: Callable[[], bytes]) -> CacheEntry:
+        return self._get_entry(key, render_body)
 
 
 def _render_entry(key: Hashable, render_body: Callable[[], bytes]) -> CacheEntry:
     body = render_body()
+    etag = f'"{hashlib.blake2b(body, digest_size=12).hexdigest()}"'
     # The key counts because it can hold the request's Host header.
-    return CacheEntry(body, len(body) + len(repr(key)) + ENTRY_OVERHEAD_BYTES)
+    return CacheEntry(body, etag, len(body) + len(repr(key)) + ENTRY_OVERHEAD_BYTES)

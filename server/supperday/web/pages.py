@@ -1,11 +1,9 @@
 """Renders an event's templates: from the render cache for reads, afresh for refused forms."""
 
-import gzip
-import hashlib
-
 from fastapi import Response
 from fastapi.responses import HTMLResponse
 
+from supperday.cached_replies import build_cached_reply
 from supperday.errors import DomainError
 from supperday.events.access import get_event_version
 from supperday.web.event_view import EventView
@@ -20,36 +18,24 @@ def serve_cached_page(page: PageRequest, template_name: str, **variables: bool) 
     Every write increments the revision, private fields included. Browsers that have not answered
     share one entry for each default name.
     """
-    accepts_gzip = "gzip" in page.headers.get("accept-encoding", "")
-
     with page.context.session_factory() as session:
         version = get_event_version(session, page.slug, page.now)
         view = EventView(session, page)
 
-        def render_body() -> bytes:
+        def render_html() -> str:
             values = build_saved_values(view.own_response, page.default_name)
-            body = render_template(
+            return render_template(
                 template_name, view=view, values=values, field_errors={}, **variables
-            ).encode()
-            return gzip.compress(body, compresslevel=6, mtime=0) if accepts_gzip else body
+            )
 
         viewer = (view.own_response_id, page.default_name)
-        key = (template_name, *variables.items(), page.public_url, version, viewer, accepts_gzip)
-        body = page.context.render_cache.get_or_render(key, render_body)
-
-    # The ETag is a hash of the body, because a new release changes the page but not the revision.
-    etag = f'"{hashlib.blake2b(body, digest_size=12).hexdigest()}"'
-    headers = {
-        "ETag": etag,
-        "Cache-Control": "private, no-cache",
-        "Vary": "Accept-Encoding",
-        "X-Event-Version": f"{version.revision}/{version.today}",
-    }
-    if etag in page.headers.get("if-none-match", ""):
-        return Response(status_code=304, headers=headers)
-    if accepts_gzip:
-        headers["Content-Encoding"] = "gzip"
-    return HTMLResponse(body, headers=headers)
+        key = (template_name, *variables.items(), page.public_url, version, viewer)
+        reply = build_cached_reply(
+            page.context.render_cache, key, render_html, "text/html", page.headers
+        )
+    reply.headers["Cache-Control"] = "private, no-cache"
+    reply.headers["X-Event-Version"] = f"{version.revision}/{version.today}"
+    return reply
 
 
 def render_refused_form(page: PageRequest, error: DomainError, values: FormValues) -> Response:

@@ -1,15 +1,26 @@
 import pytest
+from fastapi.testclient import TestClient
+from sqlalchemy import update
 
+from supperday.main import create_app
+from supperday.models import Event
 from tests.contract.operations import WRITE_OPERATIONS, call_operation
 from tests.factories import create_event, read_event, read_results
 
-# The first instant of 9 January in Europe/Berlin.
-NEXT_LOCAL_MIDNIGHT = "2027-01-08T23:00:00Z"
+# The first instant of 11 June in Europe/Berlin, at which the event's first date has passed.
+LOCAL_MIDNIGHT = "2027-06-10T22:00:00Z"
 
 
 @pytest.fixture(params=["", "/results", "/menu"])
 def path(request, scenario):
     return scenario.event.path + request.param
+
+
+@pytest.fixture
+def restarted_client(settings, clock):
+    """A client of a second application on the same database, with an empty render cache."""
+    with TestClient(create_app(settings, clock)) as client:
+        yield client
 
 
 @pytest.mark.parametrize("header_template", ["{etag}", '"other", {etag}'])
@@ -39,13 +50,33 @@ def test_conditional_get_returns_410_after_deletion(client, scenario, path):
 
 
 @pytest.mark.parametrize(
-    ("instant", "expected_status"), [("2027-01-08T22:59:59Z", 304), (NEXT_LOCAL_MIDNIGHT, 200)]
+    ("instant", "expected_status"), [("2027-06-10T21:59:59Z", 304), (LOCAL_MIDNIGHT, 200)]
 )
-def test_etag_expires_at_midnight_in_event_zone(client, clock, path, instant, expected_status):
+def test_etag_expires_at_midnight_in_event_zone(client, clock, scenario, instant, expected_status):
+    path = scenario.event.path
     etag = client.get(path).headers["ETag"]
     clock.set_time(instant)
 
     assert client.get(path, headers={"If-None-Match": etag}).status_code == expected_status
+
+
+def test_etag_still_matches_after_restart(client, restarted_client, path):
+    etag = client.get(path).headers["ETag"]
+
+    assert restarted_client.get(path, headers={"If-None-Match": etag}).status_code == 304
+
+
+def test_etag_does_not_match_other_content_at_same_revision(
+    client, restarted_client, session_factory
+):
+    event = create_event(client)
+    etag = client.get(event.path).headers["ETag"]
+    with session_factory.begin() as session:
+        session.execute(update(Event).values(title="Restored dinner"))
+
+    reply = restarted_client.get(event.path, headers={"If-None-Match": etag})
+
+    assert reply.json()["title"] == "Restored dinner"
 
 
 def test_cached_results_expire_when_date_passes(client, clock, scenario):

@@ -24,7 +24,7 @@ def test_failed_render_is_not_cached():
     with pytest.raises(ConnectionError):
         cache.get_or_render("key", Mock(side_effect=ConnectionError))
 
-    assert cache.get_or_render("key", lambda: b"body") == b"body"
+    assert cache.get_or_render("key", lambda: b"body").body == b"body"
 
 
 @pytest.mark.parametrize(
