@@ -24,8 +24,9 @@ def normalize_text(text: str) -> str:
 
 
 def fold_case(text: str) -> str:
-    """Return the key under which texts that differ only in letter case are equal."""
-    return unicodedata.normalize("NFC", text.casefold())
+    """Return a key that ignores letter case, and the format characters that pasting can add."""
+    characters = (character for character in text if unicodedata.category(character) != "Cf")
+    return normalize_text("".join(characters).casefold())
 
 
 def create_text_validator(max_length: int, empty_message: str | None) -> AfterValidator:
