@@ -5,10 +5,11 @@ from datetime import datetime
 
 from sqlalchemy import delete, select
 from sqlalchemy.dialects import postgresql, sqlite
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, sessionmaker
 
 from supperday.identifiers import is_slug
 from supperday.models import Device, Event, Subscription
+from supperday.notifications.dispatcher import PushDispatcher
 from supperday.notifications.schedule import compute_next_reminder
 from supperday.notifications.schemas import DeviceEvent, DeviceRegistration
 
@@ -28,10 +29,15 @@ def save_device(session: Session, id_hash: str, body: DeviceRegistration, now: d
     _replace_subscriptions(session, device, body.events)
 
 
-def delete_device(session: Session, id_hash: str) -> bool:
-    """Delete the device with `id_hash`, and return whether there was one."""
+def unregister_device(
+    session_factory: sessionmaker[Session], dispatcher: PushDispatcher, id_hash: str
+) -> None:
+    """Delete the device with `id_hash`, if there is one, and tell the gateway after the commit."""
     statement = delete(Device).where(Device.id_hash == id_hash).returning(Device.id_hash)
-    return session.scalar(statement) is not None
+    with session_factory.begin() as session:
+        was_registered = session.scalar(statement) is not None
+    if was_registered:
+        dispatcher.unregister_device(id_hash)
 
 
 def delete_replaced_devices(session: Session, id_hash: str, push_token: str) -> Sequence[str]:

@@ -27,7 +27,7 @@ def register_device(
     id_hash = hash_token(token)
     if body.push_token is None or not dispatcher.register_device(id_hash, body.push_token):
         # The device now notifies itself, so the server keeps nothing about it.
-        unregister_device(token, session_factory, dispatcher)
+        devices.unregister_device(session_factory, dispatcher, id_hash)
         return PushStatus(push_enabled=False)
 
     with session_factory.begin() as session:
@@ -44,8 +44,4 @@ def unregister_device(
     token: BearerToken, session_factory: SessionFactory, dispatcher: Dispatcher
 ) -> None:
     """Delete this device's registration, if it has one. The token is the device ID."""
-    id_hash = hash_token(token)
-    with session_factory.begin() as session:
-        was_registered = devices.delete_device(session, id_hash)
-    if was_registered:
-        dispatcher.unregister_device(id_hash)
+    devices.unregister_device(session_factory, dispatcher, hash_token(token))
