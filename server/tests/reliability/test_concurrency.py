@@ -141,25 +141,57 @@ def test_parallel_confirmations_and_range_changes_keep_confirmed_date_in_range(c
     assert read_event(client, event) == max(states, key=lambda state: state["revision"])
 
 
-def test_leaves_during_other_writes_keep_only_votes_of_remaining_responses(client):
+def test_leaves_during_votes_keep_only_votes_of_remaining_responses(client):
     event = create_event(client)
-    kept_id, deleted_id = (create_option(client, event, event, label) for label in ("A", "B"))
-    responses = [create_response(client, event) for _ in range(20)]
+    option_id = create_option(client, event, event)
     requests = []
-    for index, response in enumerate(responses):
-        requests.append(partial(post_vote, client, kept_id, response))
-        if index % 2 == 1:
-            requests.append(partial(delete_response, client, response))
+    for _ in range(10):
+        remaining, leaving = create_response(client, event), create_response(client, event)
         requests += [
-            partial(post_vote, client, deleted_id, response),
-            partial(put_response, client, event, response.token, responseId=response.id),
-            partial(put_attendance, client, response, guestCount=1),
-            partial(client.get, f"{event.path}/results"),
+            partial(post_vote, client, option_id, remaining),
+            partial(post_vote, client, option_id, leaving),
+            partial(delete_response, client, leaving),
         ]
-    requests.insert(len(requests) // 2, partial(delete_option, client, deleted_id, event))
 
     run_in_parallel(requests)
 
-    remaining_ids = [row["id"] for row in read_results(client, event)["responses"]]
-    assert remaining_ids == [response.id for response in responses[::2]]
-    assert [option["voteCount"] for option in read_menu(client, event)["options"]] == [10]
+    assert read_menu(client, event)["options"][0]["voteCount"] == 10
+
+
+def test_edits_during_leaves_do_not_recreate_responses(client):
+    event = create_event(client)
+    requests = []
+    for _ in range(10):
+        response = create_response(client, event)
+        requests += [
+            partial(delete_response, client, response),
+            partial(put_response, client, event, response.token, responseId=response.id),
+            partial(put_attendance, client, response, guestCount=1),
+        ]
+
+    run_in_parallel(requests)
+
+    assert read_results(client, event)["responses"] == []
+
+
+def test_reads_during_leaves_succeed(client):
+    event = create_event(client)
+    requests = []
+    for _ in range(10):
+        requests += [
+            partial(delete_response, client, create_response(client, event)),
+            partial(client.get, f"{event.path}/results"),
+        ]
+
+    assert count_outcomes(run_in_parallel(requests)) == {"ok": 20}
+
+
+def test_option_deletion_during_votes_removes_option(client):
+    event = create_event(client)
+    option_id = create_option(client, event, event)
+    voters = [create_response(client, event) for _ in range(20)]
+    votes = [partial(post_vote, client, option_id, voter) for voter in voters]
+
+    run_in_parallel([*votes[:10], partial(delete_option, client, option_id, event), *votes[10:]])
+
+    assert read_menu(client, event)["options"] == []
