@@ -4,6 +4,8 @@
  */
 import { readFileSync } from 'node:fs';
 
+import { declareUsedVariables } from './variables';
+
 /** Gives the class `.icon-{key}`, and the variable `--icon-{key}` to assign to `--icon`. */
 const ICON_FILE_NAMES = {
   add: 'add',
@@ -57,7 +59,8 @@ export const css = `
     width: 1em;
     height: 1em;
     background: currentColor;
-    mask-image: url('data:image/svg+xml,${buildSprite()}');
+    /* Every target supports the prefix. Without it, the bundler would write the sprite twice. */
+    -webkit-mask-image: url('data:image/svg+xml,${buildSprite()}');
     mask-size: ${iconNames.length}em 1em;
     mask-position: calc(-1em * var(--icon)) 0;
     mask-repeat: no-repeat;
@@ -65,6 +68,6 @@ export const css = `
     forced-color-adjust: preserve-parent-color;
     print-color-adjust: exact;
   }
-  :root { ${iconNames.map((name, index) => `--icon-${name}: ${index};`).join('')} }
+  :root { ${declareUsedVariables(iconNames.map((name, index) => [`--icon-${name}`, index]))} }
   ${iconNames.map((name, index) => `.icon-${name} { --icon: ${index} }`).join('')}
 `;

@@ -14,6 +14,8 @@ import {
   typography,
 } from '@/constants/theme';
 
+import { declareUsedVariables } from './variables';
+
 const FONT_WEIGHTS = { [fonts.medium]: 500, [fonts.semibold]: 600, [fonts.bold]: 700 };
 
 /** Prefix `color` and token `textMuted` give `--color-text-muted`. */
@@ -22,12 +24,12 @@ function declareVariables<Value>(
   tokens: Record<string, Value>,
   formatValue: (value: Value) => string = String,
 ): string {
-  return Object.entries(tokens)
-    .map(([name, value]) => {
+  return declareUsedVariables(
+    Object.entries(tokens).map(([name, value]) => {
       const kebabName = name.replace(/[A-Z]/g, '-$&').toLowerCase();
-      return `--${prefix}-${kebabName}:${formatValue(value)};`;
-    })
-    .join('');
+      return [`--${prefix}-${kebabName}`, formatValue(value)];
+    }),
+  );
 }
 
 function formatPixels(pixels: number): string {
