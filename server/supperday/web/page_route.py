@@ -3,13 +3,13 @@ from collections.abc import Callable, Coroutine
 from typing import Any
 
 from fastapi import Request, Response
-from fastapi.responses import HTMLResponse
 from fastapi.routing import APIRoute
 from sqlalchemy.exc import SQLAlchemyError
 
 from supperday.errors import DomainError
-from supperday.web.security import build_security_headers
-from supperday.web.templating import render_template
+from supperday.web.error_pages import render_error_page
+from supperday.web.errors import PageError
+from supperday.web.security import add_page_headers
 
 logger = logging.getLogger(__name__)
 
@@ -24,19 +24,16 @@ class PageRoute(APIRoute):
             try:
                 reply = await handle_request(request)
             except DomainError as error:
-                html = _render_error_page(request, error.code, error.user_message)
-                reply = HTMLResponse(html, error.status_code, error.headers)
+                reply = render_error_page(
+                    request, error.status_code, error.user_message, error.code
+                )
+                reply.headers.update(error.headers or {})
+            except PageError as error:
+                reply = render_error_page(request, error.status_code, error.user_message)
             except SQLAlchemyError:
                 logger.exception("database error in route=%s", self.path)
-                html = _render_error_page(request, "server_error", "Something went wrong")
-                reply = HTMLResponse(html, 500)
-            reply.headers.update(build_security_headers())
-            reply.headers.setdefault("Cache-Control", "no-store")
+                reply = render_error_page(request, 500, "Something went wrong")
+            add_page_headers(reply)
             return reply
 
         return handle_page_request
-
-
-def _render_error_page(request: Request, code: str, message: str) -> str:
-    slug = request.path_params.get("slug", "")
-    return render_template("error.html", code=code, message=message, slug=slug)

@@ -4,15 +4,11 @@ import base64
 import hashlib
 from functools import cache
 
-from fastapi import Request
+from fastapi import Request, Response
 
 from supperday.dependencies import PublicUrl
-from supperday.errors import InvalidTokenError
 from supperday.web.assets import load_stylesheet
-
-
-class CrossSiteRequestError(InvalidTokenError):
-    user_message = "That came from another site, so nothing was saved"
+from supperday.web.errors import CrossSiteRequestError
 
 
 async def require_same_origin(request: Request, public_url: PublicUrl) -> None:
@@ -25,8 +21,13 @@ async def require_same_origin(request: Request, public_url: PublicUrl) -> None:
         raise CrossSiteRequestError(f"origin={origin!a:.80} is not the origin of this server")
 
 
+def add_page_headers(reply: Response) -> None:
+    reply.headers.update(_build_security_headers())
+    reply.headers.setdefault("Cache-Control", "no-store")
+
+
 @cache
-def build_security_headers() -> dict[str, str]:
+def _build_security_headers() -> dict[str, str]:
     stylesheet_hash = base64.b64encode(hashlib.sha256(load_stylesheet().encode()).digest()).decode()
     policy = (
         "default-src 'none'",

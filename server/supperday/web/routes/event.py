@@ -4,8 +4,8 @@ from fastapi import APIRouter, Response
 from fastapi.responses import HTMLResponse, RedirectResponse
 
 from supperday.dependencies import PublicUrl, SessionFactory
-from supperday.errors import DatesChangedError
 from supperday.identifiers import is_slug
+from supperday.web.errors import DateNotFoundError
 from supperday.web.event_view import EventView
 from supperday.web.page_request import Page, set_token_cookie
 from supperday.web.page_route import PageRoute
@@ -13,14 +13,9 @@ from supperday.web.pages import serve_cached_page
 from supperday.web.templating import render_template
 
 # Punctuation that a sentence leaves at the end of a pasted link.
-TRAILING_PUNCTUATION = ".,;:!?)]>'\" "
+TRAILING_PUNCTUATION = ".,;:!?)]>'\"”’…* "
 
 router = APIRouter(route_class=PageRoute)
-
-
-class DateNotFoundError(DatesChangedError):
-    status_code = 404
-    user_message = "That date isn’t part of this event"
 
 
 @router.api_route("/", methods=["GET", "HEAD"])

@@ -1,15 +1,17 @@
 {% extends "base.html" %}
 {% from "macros.html" import icon %}
-{% set missing_event_hints = {
-  "event_not_found": ("search", "Check that you have the whole link, or ask the organiser to send it again."),
+{% set not_found_hint = ("search", "Check that you have the whole link, or ask the organiser to send it again.") %}
+{% set hints = {
+  "page_not_found": not_found_hint,
+  "event_not_found": not_found_hint,
   "event_removed": ("trash", "The organiser deleted it. Ask them if there’s a new plan."),
 } %}
 
 {% block title %}{{ message }}{% endblock %}
 
 {% block body %}
-{% if code in missing_event_hints %}
-{% set icon_name, hint = missing_event_hints[code] %}
+{% if code in hints %}
+{% set icon_name, hint = hints[code] %}
 {# With this ID, it replaces an event page that is open. #}
 <main class="message-page" id="page">
   <span class="icon-badge">{{ icon(icon_name) }}</span>
