@@ -20,6 +20,16 @@ test('keeps a dish that is too long, and says why', async ({ api, event, eventPa
   await expect(eventPage.dishField).toHaveValue('x'.repeat(61));
 });
 
+test('says that a dish is already on the menu', async ({ api, event, eventPage }) => {
+  await api.createOption(event, event, 'Sushi');
+  await eventPage.openEvent(event, await api.createResponse(event));
+  await eventPage.dishField.fill('sushi');
+
+  await eventPage.dishField.press('Enter');
+
+  await expect(eventPage.dishField).toHaveAccessibleDescription('That’s already on the menu');
+});
+
 test('pressing a dish votes for it', async ({ api, event, eventPage }) => {
   await api.createOption(event, event, 'Sushi');
   await eventPage.openEvent(event, await api.createResponse(event));

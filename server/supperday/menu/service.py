@@ -34,13 +34,13 @@ def build_menu(session: Session, event: Event) -> Menu:
 
 def add_option(
     session: Session, event: Event, token: str | None, label: str, now: datetime
-) -> None:
-    """Add `label` to the menu, unless it is already present in any letter case."""
+) -> bool:
+    """Add `label` to the menu. Return False if it is already present in any letter case."""
     author = None if is_organizer(event, token) else require_participant(session, event, token)
     require_not_expired(event, now)
     labels = session.scalars(select(MenuOption.label).where(MenuOption.event_id == event.id)).all()
     if fold_case(label) in map(fold_case, labels):
-        return
+        return False
     if len(labels) >= MAX_OPTION_COUNT:
         raise MenuFullError(f"slug={event.slug!r} already has {MAX_OPTION_COUNT} menu options")
     session.add(
@@ -52,6 +52,7 @@ def add_option(
             created_at=now,
         )
     )
+    return True
 
 
 def set_vote(

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Response
 from fastapi.responses import HTMLResponse
 
 from supperday.dependencies import Publisher, RecordId, SessionFactory
-from supperday.errors import DomainError
+from supperday.errors import DomainError, ValidationFailedError
 from supperday.events.access import lock_event
 from supperday.menu import service
 from supperday.menu.access import get_option
@@ -28,7 +28,12 @@ def submit_option(
         label = validate_values(MenuOptionInput, values).label
         with session_factory.begin() as session:
             event = lock_event(session, page.slug)
-            service.add_option(session, event, page.token, label, page.now)
+            is_added = service.add_option(session, event, page.token, label, page.now)
+            if not is_added:
+                raise ValidationFailedError(
+                    f"label is already on the menu of slug={page.slug!r}",
+                    {"label": "That’s already on the menu"},
+                )
             menu = service.build_menu(session, event)
     except DomainError as error:
         return render_refused_form(page, error, values)
