@@ -49,6 +49,7 @@
   p {
     flex: 1;
     padding-block: var(--space-small);
+    overflow-wrap: anywhere;
   }
 }
 

@@ -1,6 +1,7 @@
 {% from "macros.html" import icon %}
 <section class="card actions" id="actions" aria-label="More">
-  <button class="action needs-script" type="button" data-copy="{{ event.share_url }}" data-success-message="Link copied">{{ icon("share") }} Copy the event’s link</button>
+  <button class="action needs-script" type="button" data-copy="{{ event.share_url }}"
+    data-success-message="Link copied" data-failure-hint="Here’s the link: {{ event.share_url }}">{{ icon("share") }} Copy the event’s link</button>
   {% if view.own_response %}
   <form method="post" action="{{ view.path }}/private-link">
     <button class="action">{{ icon("qr-code") }} Use on another device</button>
