@@ -1,13 +1,17 @@
 /** Set all, clearing an answer, the progress count and the notices of the answer form. */
+import { isEventMissing } from './currentEvent';
 import { addDelegatedListener, getElement, setText } from './dom';
+import { addToDraft, isEdited } from './draft';
 import { addUpdateListener } from './morph';
-import { showError } from './snackbar';
+import { hideSnackbar, showError } from './snackbar';
 
 const RADIO_SELECTOR = '#answers input';
 const CLEAR_KEYS = new Set([' ', 'Backspace', 'Delete']);
 
 // A radio is already checked when its click event fires, so the previous state is kept here.
 let checkedRadios = new Set<HTMLInputElement>();
+let wasFormOpen = true;
+let hasUnsentAnswers = false;
 let knownDateRange: string | undefined;
 
 export function setUpAnswerForm(): void {
@@ -40,14 +44,17 @@ function setChecked(
   for (const radio of radios) {
     radio.checked = isChecked(radio);
   }
+  addToDraft(radios);
   getElement('#answers').dispatchEvent(new Event('input', { bubbles: true }));
 }
 
 function updateForm(): void {
   const form = document.getElementById('answer-form');
+  reportClosedForm(form !== null);
   if (!form) {
     return;
   }
+  hasUnsentAnswers = listRadios().some(isEdited);
   checkedRadios = new Set(listRadios().filter((radio) => radio.checked));
   setText(getElement('#answered-count'), String(checkedRadios.size));
   getElement('#duplicate-name').hidden = !isNameTaken(getElement('#name'));
@@ -59,8 +66,30 @@ function updateForm(): void {
   knownDateRange = dateRange;
 }
 
+/** Says that the form has closed over unsent answers, until it reopens. */
+function reportClosedForm(isFormOpen: boolean): void {
+  if (isFormOpen === wasFormOpen) {
+    return;
+  }
+  wasFormOpen = isFormOpen;
+  if (isFormOpen) {
+    hideSnackbar();
+  } else if (hasUnsentAnswers && !isEventMissing()) {
+    showError('Answers have closed, so your changes weren’t sent');
+  }
+}
+
 function isNameTaken(input: HTMLInputElement): boolean {
   const otherNames: string[] = JSON.parse(input.dataset.otherNames ?? '[]');
-  const typedName = input.value.normalize().trim().replace(/\s+/g, ' ').toUpperCase();
-  return otherNames.some((name) => name.toUpperCase() === typedName);
+  return otherNames.map(foldName).includes(foldName(input.value));
+}
+
+/** Ignores what `fold_case` on the server does: letter case, spacing and format characters. */
+function foldName(name: string): string {
+  return name
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .normalize()
+    .toUpperCase();
 }

@@ -8,3 +8,8 @@ export function getEventZone(root: Document = document): string {
   const page = root.querySelector<HTMLElement>('#page') ?? getElement('#page');
   return page.dataset.zone ?? '';
 }
+
+/** Returns whether "This event was removed" or "Event not found" has replaced the event. */
+export function isEventMissing(): boolean {
+  return !getElement('#page').dataset.slug;
+}

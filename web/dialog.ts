@@ -1,5 +1,7 @@
 /** Shows the server's dialog pages over the event page. */
+import { isEventMissing } from './currentEvent';
 import { addDelegatedListener, getElement } from './dom';
+import { addUpdateListener } from './morph';
 import { fetchHtml, getPageError } from './requests';
 import { hideSnackbar, moveNotifications, showError, showRetryPrompt } from './snackbar';
 
@@ -24,6 +26,11 @@ export function setUpDialogs(): void {
     moveNotifications(document.body);
     // The content can hold a private link.
     getElement('#dialog-content').replaceChildren();
+  });
+  addUpdateListener(() => {
+    if (isEventMissing()) {
+      document.querySelectorAll('dialog').forEach((element) => element.close());
+    }
   });
 }
 

@@ -1,9 +1,10 @@
 /** Submits the page's forms without a reload. */
 import { closeDialog, openDialog } from './dialog';
 import { addDelegatedListener } from './dom';
+import { clearDraft, removeFromDraft } from './draft';
 import { clearFieldErrors, showFieldErrors } from './fieldErrors';
 import { notifyUpdateListeners } from './morph';
-import { refreshMenu, refreshPage } from './refresh';
+import { checkServer, refreshMenu, refreshPage } from './refresh';
 import { getPageError, postForm } from './requests';
 import { hideSnackbar, showError, showRetryPrompt, showSuccess } from './snackbar';
 
@@ -32,7 +33,10 @@ async function submitForm(form: HTMLFormElement, button: ButtonField): Promise<v
   form.setAttribute('aria-busy', 'true');
   form.dataset.pendingValue = button.value;
   const result = sendForm(form, button)
-    .catch((error: unknown) => showRetryPrompt(error, () => submitForm(form, button)))
+    .catch((error: unknown) => {
+      showRetryPrompt(error, () => submitForm(form, button));
+      checkServer();
+    })
     .finally(() => {
       pendingSubmissions.delete(form);
       form.removeAttribute('aria-busy');
@@ -51,10 +55,14 @@ async function sendForm(form: HTMLFormElement, button: ButtonField): Promise<voi
     return;
   }
 
+  const changesIdentity = form.hasAttribute('data-changes-identity');
+  if (changesIdentity) {
+    clearDraft();
+  }
   const isRefreshed = await (form.closest('#menu') ? refreshMenu() : refreshPage());
   const isEditedSinceSubmit = String(serializeForm(form, button)) !== String(body);
   if (isRefreshed && !isEditedSinceSubmit) {
-    resetFields(form);
+    resetFields(changesIdentity ? document.forms : [form]);
   }
   reportSuccess(form);
 }
@@ -66,9 +74,9 @@ function serializeForm(form: HTMLFormElement, button: ButtonField): URLSearchPar
 }
 
 /** Makes the fields show what the server holds, and follow it until they are edited again. */
-function resetFields(submittedForm: HTMLFormElement): void {
-  const changesIdentity = submittedForm.hasAttribute('data-changes-identity');
-  for (const form of changesIdentity ? document.forms : [submittedForm]) {
+function resetFields(forms: Iterable<HTMLFormElement>): void {
+  for (const form of forms) {
+    removeFromDraft(form);
     form.reset();
     clearFieldErrors(form);
   }

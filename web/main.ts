@@ -2,20 +2,24 @@
 import { setUpAnswerForm } from './answerForm';
 import { setUpCopyButtons } from './clipboard';
 import { setUpDialogs } from './dialog';
+import { setUpDraft } from './draft';
 import { setUpFieldErrors } from './fieldErrors';
 import { setUpForms } from './forms';
+import { setUpGridScroll } from './gridScroll';
 import { setUpLiveUpdates } from './liveUpdates';
 import { setUpOfflineState } from './offline';
 import { setUpPrivateLinks } from './privateLink';
 import { loadDeferredGrid } from './refresh';
 import { setUpSnackbars } from './snackbar';
-import { getDeviceZone, localizeTimes } from './times';
+import { localizeTimes, preloadZoneData } from './times';
 import { setUpTimeSettings } from './timeSettings';
 
 setUpSnackbars();
 setUpDialogs();
 setUpForms();
 setUpFieldErrors();
+// The answer form counts what the draft has filled in, so the draft is first.
+setUpDraft();
 setUpAnswerForm();
 setUpTimeSettings();
 setUpCopyButtons();
@@ -27,6 +31,8 @@ loadDeferredGrid(document);
 // Safari on iOS applies :active, the pressed state, only to a page with a touch listener.
 document.addEventListener('touchstart', () => {}, { passive: true });
 
-// The first use of Intl loads the browser's zone data. Separate tasks keep the page responsive.
-setTimeout(getDeviceZone);
+// Each of these is slow, so separate tasks keep the page responsive.
+setTimeout(preloadZoneData);
 setTimeout(() => localizeTimes(document));
+// Last, because a shifted day widens the grid's columns.
+setTimeout(setUpGridScroll);

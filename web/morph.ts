@@ -18,7 +18,7 @@ export function notifyUpdateListeners(): void {
 
 /** Updates the page from a fetched page or fragment. Elements are paired by ID. */
 export function applyContent(content: Document): void {
-  for (const next of content.querySelectorAll('#page, body > [data-revision]')) {
+  for (const next of content.querySelectorAll('#page, body > [data-fragment]')) {
     const current = document.getElementById(next.id);
     if (current) {
       void Idiomorph.morph(current, next, {
@@ -36,9 +36,10 @@ function beforeNodeMorphed(current: Node, next: Node): boolean {
   if (!(current instanceof HTMLElement && next instanceof HTMLElement)) {
     return true;
   }
-  const isStale = Number(next.dataset.revision) < Number(current.dataset.revision);
+  // A loaded grid stays until its own fragment replaces it.
+  const isDeferred = current.id === next.id && next.hasAttribute('data-deferred');
   // A field's error belongs to this viewer's last submission, so a refresh has none.
-  if (isStale || current.isEqualNode(next) || current.classList.contains('field-error')) {
+  if (isDeferred || current.isEqualNode(next) || current.classList.contains('field-error')) {
     return false;
   }
   if (isField(current) && isField(next)) {
@@ -52,13 +53,13 @@ function beforeAttributeUpdated(name: string): boolean {
   return !CLIENT_ATTRIBUTES.has(name);
 }
 
-type Field = HTMLInputElement | HTMLTextAreaElement;
+export type Field = HTMLInputElement | HTMLTextAreaElement;
 
 function isField(element: HTMLElement): element is Field {
   return element instanceof HTMLInputElement || element instanceof HTMLTextAreaElement;
 }
 
-/** A browser shows a new default only in a field that is unedited, or after its form is reset. */
+/** Only the default changes. draft.ts chooses between it and unsent input. */
 function updateFieldDefaults(current: Field, next: Field): void {
   current.defaultValue = next.defaultValue;
   current.toggleAttribute('checked', next.hasAttribute('checked'));

@@ -1,4 +1,4 @@
-/** While the browser is offline, shows when the page was last updated and disables writes. */
+/** Without a network or the server, shows when the page was last updated and disables writes. */
 import { DateTime } from 'luxon';
 
 import { formatClockTime } from '@/utils/localTime';
@@ -9,6 +9,7 @@ import { preferences } from './preferences';
 import { getTimeDisplay } from './times';
 
 let lastUpdatedAt = Date.now();
+let isServerReachable = true;
 
 export function setUpOfflineState(): void {
   addUpdateListener(() => {
@@ -19,8 +20,13 @@ export function setUpOfflineState(): void {
   window.addEventListener('offline', updateOfflineState);
 }
 
+export function setServerReachable(isReachable: boolean): void {
+  isServerReachable = isReachable;
+  updateOfflineState();
+}
+
 function updateOfflineState(): void {
-  const isOffline = !navigator.onLine;
+  const isOffline = !navigator.onLine || !isServerReachable;
   if (isOffline) {
     const time = DateTime.fromMillis(lastUpdatedAt, { zone: getTimeDisplay().viewerZone });
     setText(getElement('#last-updated'), formatClockTime(time, preferences.is12HourClock));

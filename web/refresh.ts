@@ -2,9 +2,14 @@
 import { eventPath } from './currentEvent';
 import { getElement } from './dom';
 import { applyContent } from './morph';
-import { fetchHtml } from './requests';
+import { setServerReachable } from './offline';
+import { fetchEventVersion, fetchHtml } from './requests';
 
 const RETRY_DELAY_MS = 3000;
+
+// All refreshes share one queue, so each reply is newer than the last. Revisions cannot order them,
+// because restoring a backup lowers the revision.
+let latestRequest = Promise.resolve(true);
 
 export const refreshPage = createRefresh(eventPath);
 export const refreshMenu = createRefresh(`${eventPath}/fragments/menu`);
@@ -27,19 +32,24 @@ export function loadDeferredGrid(content: Document): void {
   }
 }
 
+/** If the server does not answer, starts the refreshes that keep the page offline until it does. */
+export function checkServer(): void {
+  fetchEventVersion(eventPath).catch(refreshPage);
+}
+
 /**
- * Requests run one at a time, and calls made during one share the next. The returned function
- * resolves to false if its request failed, in which case it is retried after a delay.
+ * Calls made before a request starts share it. The returned function resolves to false if its
+ * request failed, in which case it is retried after a delay.
  */
 function createRefresh(url: string): () => Promise<boolean> {
-  let latestRequest = Promise.resolve(true);
-  let isQueued = false;
+  let queuedRequest: Promise<boolean> | null = null;
   let retryTimer: number | undefined;
 
   async function loadContent(): Promise<boolean> {
-    isQueued = false;
+    queuedRequest = null;
     window.clearTimeout(retryTimer);
     const content = await fetchHtml(url).catch(() => null);
+    setServerReachable(content !== null);
     if (content) {
       applyContent(content);
       loadDeferredGrid(content);
@@ -50,11 +60,11 @@ function createRefresh(url: string): () => Promise<boolean> {
   }
 
   function queueRequest(): Promise<boolean> {
-    if (!isQueued) {
-      isQueued = true;
-      latestRequest = latestRequest.then(loadContent, loadContent);
+    if (!queuedRequest) {
+      queuedRequest = latestRequest.then(loadContent, loadContent);
+      latestRequest = queuedRequest;
     }
-    return latestRequest;
+    return queuedRequest;
   }
 
   return queueRequest;

@@ -1,5 +1,11 @@
 /** Shows the server's times in the viewer's zone and clock. */
-import { formatInstant, type InstantLabels, type TimeDisplay } from '@/utils/localTime';
+import { formatIsoDate, formatRelativeDate, getToday } from '@/utils/calendarDates';
+import {
+  convertToViewerTime,
+  formatInstant,
+  type InstantLabels,
+  type TimeDisplay,
+} from '@/utils/localTime';
 import { getZoneCity, resolveZone } from '@/utils/timeZones';
 
 import { getEventZone } from './currentEvent';
@@ -8,6 +14,11 @@ import { preferences } from './preferences';
 
 export function getDeviceZone(): string {
   return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+/** The first use of Intl loads the browser's zone data. */
+export function preloadZoneData(): void {
+  getDeviceZone();
 }
 
 export function getTimeDisplay(root: Document = document): TimeDisplay {
@@ -28,6 +39,10 @@ export function localizeTimes(root: Document): void {
       labelsByInstant.get(element.dateTime) ?? formatInstant(element.dateTime, display);
     labelsByInstant.set(element.dateTime, labels);
     setText(element, fillPattern(element.dataset.pattern ?? '', labels));
+  }
+  for (const element of root.querySelectorAll<HTMLTimeElement>('time[data-relative-day]')) {
+    const viewerDate = formatIsoDate(convertToViewerTime(element.dateTime, display));
+    setText(element, formatRelativeDate(viewerDate, getToday(display.viewerZone)));
   }
   for (const element of root.querySelectorAll('[data-viewer-city]')) {
     setText(element, getZoneCity(display.viewerZone));

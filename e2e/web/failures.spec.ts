@@ -1,4 +1,4 @@
-import type { Route } from '@playwright/test';
+import type { Route, WebSocketRoute } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
 
@@ -33,6 +33,58 @@ test('coming back online enables writes', async ({ context, event, eventPage }) 
   await context.setOffline(false);
 
   await expect(eventPage.submitButton).toBeEnabled();
+});
+
+test.describe('when the server stops', () => {
+  test.beforeEach(async ({ event, eventPage, page }) => {
+    let serverSocket: WebSocketRoute | undefined;
+    await page.routeWebSocket(/socket\.io/, (socket) => {
+      serverSocket = socket.connectToServer();
+    });
+    await eventPage.openEvent(event);
+    await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+    await page.route('**', (route) => route.abort());
+    await serverSocket?.close();
+  });
+
+  test('the page shows the bar and disables writes', async ({ eventPage, page }) => {
+    await expect(page.getByText('Offline, last updated')).toBeInViewport();
+    await expect(eventPage.submitButton).toBeDisabled();
+  });
+
+  test('the page recovers once the server answers', async ({ eventPage, page }) => {
+    await expect(eventPage.submitButton).toBeDisabled();
+
+    await page.unroute('**');
+
+    await expect(eventPage.submitButton).toBeEnabled();
+    await expect(page.getByText('Offline, last updated')).toBeHidden();
+  });
+});
+
+test('a submission that cannot reach the server shows the bar', async ({
+  event,
+  eventPage,
+  page,
+}) => {
+  await eventPage.openEvent(event);
+  await eventPage.fillForm();
+  await page.route('**', (route) => route.abort());
+
+  await eventPage.submitButton.click();
+
+  await expect(page.getByText('Offline, last updated')).toBeInViewport();
+});
+
+test('a refused copy shows the event’s link', async ({ event, eventPage, page }) => {
+  await page.addInitScript(() =>
+    Object.defineProperty(navigator, 'clipboard', { value: undefined }),
+  );
+  await eventPage.openEvent(event);
+
+  await page.getByRole('button', { name: 'Copy the event’s link' }).click();
+
+  await expect(eventPage.notifications).toContainText(event.shareUrl);
 });
 
 test('a timeout offers a retry and keeps the input', async ({ event, eventPage, page }) => {

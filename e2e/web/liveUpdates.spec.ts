@@ -140,6 +140,16 @@ test('deleting the event replaces the open page', async ({ api, event, eventPage
   await expect(eventPage.submitButton).toBeHidden();
 });
 
+test('deleting the event closes an open dialog', async ({ api, event, eventPage, page }) => {
+  await eventPage.openEvent(event, await api.createResponse(event));
+  await page.getByRole('link', { name: 'Leave' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await api.deleteEvent(event);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('a reconnection shows what the page missed', async ({ api, event, eventPage, page }) => {
   let serverSocket: WebSocketRoute | undefined;
   await page.routeWebSocket(/socket\.io/, (socket) => {
@@ -153,4 +163,20 @@ test('a reconnection shows what the page missed', async ({ api, event, eventPage
   await serverSocket?.close();
 
   await expect(eventPage.getCells('Ana')).toHaveCount(3);
+});
+
+test('a reconnection shows a restored, lower revision', async ({ api, event, eventPage, page }) => {
+  let serverSocket: WebSocketRoute | undefined;
+  await page.routeWebSocket(/socket\.io/, (socket) => {
+    serverSocket = socket.connectToServer();
+  });
+  const replyAtBackup = await page.request.get(event.shareUrl);
+  await api.createOption(event, await api.createResponse(event), 'Sushi');
+  await eventPage.openEvent(event);
+  await page.route(event.shareUrl, (route) => route.fulfill({ response: replyAtBackup }));
+
+  await serverSocket?.close();
+
+  await expect(eventPage.results).toContainText('No answers yet');
+  await expect(eventPage.menu).toContainText('No dishes yet');
 });

@@ -30,6 +30,16 @@ test.describe('in New York', () => {
     await expect(eventPage.getDateRow('Thu 10 Jun')).toContainText('14:30');
   });
 
+  test('the ticket counts days from the viewer’s today', async ({ api, eventPage, page }) => {
+    const event = await api.createEvent({ startDate: '2027-01-08', endDate: '2027-01-08' });
+    await api.confirmEvent(event);
+    await page.clock.setFixedTime('2027-01-07T22:00:00-05:00');
+
+    await eventPage.openEvent(event);
+
+    await expect(page.getByText('New York time · tomorrow')).toBeVisible();
+  });
+
   test('choosing a zone converts the times', async ({ event, eventPage, page }) => {
     await eventPage.openEvent(event);
     await page.getByRole('button', { name: 'New York time' }).click();

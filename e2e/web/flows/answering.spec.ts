@@ -128,7 +128,20 @@ test(
 
     await eventPage.nameField.fill(' sam ');
 
-    await expect(page.getByText('This name has already answered')).toBeVisible();
+    await expect(page.getByText('Someone with that name has already answered')).toBeVisible();
+  },
+);
+
+test(
+  'recognises a name pasted with format characters',
+  NEEDS_SCRIPT,
+  async ({ api, event, eventPage, page }) => {
+    await api.createResponse(event, { name: '\ufeffSam\u200b' });
+    await eventPage.openEvent(event);
+
+    await eventPage.nameField.fill('\u202aSam\u202c');
+
+    await expect(page.getByText('Someone with that name has already answered')).toBeVisible();
   },
 );
 
@@ -140,7 +153,7 @@ test('lets a second person use the same name', async ({ api, event, eventPage, p
   await eventPage.submitButton.click();
 
   await expect(page.getByText('you appear as Sam (2)')).toBeVisible();
-  await expect(page.getByText('This name has already answered')).toBeHidden();
+  await expect(page.getByText('Someone with that name has already answered')).toBeHidden();
 });
 
 test('Leave deletes the answers once confirmed', async ({ api, event, eventPage, page }) => {

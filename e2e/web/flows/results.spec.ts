@@ -1,4 +1,4 @@
-import { expect, test } from '../support/fixtures';
+import { expect, NEEDS_SCRIPT, test } from '../support/fixtures';
 
 test('shows a viewer the scores and the recommended date', async ({ api, event, eventPage }) => {
   await api.createResponse(event, { answers: { '2027-06-10': 'no', '2027-06-11': 'yes' } });
@@ -42,6 +42,26 @@ test('keeps names, dates and scores in view while a large grid scrolls', async (
   await expect(page.getByRole('columnheader', { name: 'Sat 31 Jul' })).toBeInViewport();
   await expect(eventPage.getCells('Score').last()).toBeInViewport();
 });
+
+for (const [gridKind, responseCount] of [
+  ['an inline', 1],
+  ['a deferred', 7],
+] as const) {
+  test(
+    `${gridKind} grid opens at the confirmed date`,
+    NEEDS_SCRIPT,
+    async ({ api, eventPage, page }) => {
+      const event = await api.createEvent({ startDate: '2027-07-01', endDate: '2027-07-31' });
+      await api.createResponses(event, responseCount);
+      await api.confirmEvent(event, '2027-07-24');
+      await eventPage.openEvent(event);
+
+      await eventPage.results.scrollIntoViewIfNeeded();
+
+      await expect(page.getByRole('columnheader', { name: 'Sat 24 Jul' })).toBeInViewport();
+    },
+  );
+}
 
 test('shows markup and template syntax as typed', async ({ api, eventPage, page }) => {
   const event = await api.createEvent({ title: '<img src=x onerror=alert(1)>' });

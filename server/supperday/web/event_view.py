@@ -3,10 +3,11 @@
 from dataclasses import dataclass
 from datetime import date, datetime
 from functools import cached_property
+from typing import Literal
 
 from sqlalchemy.orm import Session
 
-from supperday.attendance.head_count import get_attendance_status
+from supperday.attendance.head_count import get_attendance_override, get_attendance_status
 from supperday.attendance.schemas import AttendanceStatus
 from supperday.calendar_export.service import CalendarEntry, build_calendar_entry
 from supperday.events.access import get_event
@@ -20,6 +21,7 @@ from supperday.responses.access import count_responses, find_response_by_token
 from supperday.responses.service import build_own_response
 from supperday.results.schemas import DateTally, Results
 from supperday.results.service import build_results
+from supperday.text import fold_case
 from supperday.time_zones import get_local_date
 from supperday.web.page_request import PageRequest
 
@@ -99,8 +101,21 @@ class EventView:
         return is_event_expired(self.event, self._page.now)
 
     @cached_property
-    def attendance_status(self) -> AttendanceStatus | None:
-        return get_attendance_status(self.event, self.own_response) if self.own_response else None
+    def rsvp_status(self) -> AttendanceStatus | Literal["unanswered"] | None:
+        """The attendance status, except that a blank answer is told apart from a no."""
+        event, response = self.event, self.own_response
+        if response is None or event.confirmed_date is None:
+            return None
+        has_answer = event.confirmed_date.isoformat() in response.answers
+        if not has_answer and get_attendance_override(event, response) is None:
+            return "unanswered"
+        return get_attendance_status(event, response)
+
+    @cached_property
+    def other_names(self) -> list[str]:
+        """The names that have answered, except any that equals this browser's own."""
+        own_key = fold_case(self.own_response.name) if self.own_response else None
+        return [row.name for row in self.results.responses if fold_case(row.name) != own_key]
 
     @cached_property
     def calendar_entry(self) -> CalendarEntry:

@@ -1,7 +1,13 @@
 import pytest
 from sqlalchemy import text
 
-from tests.factories import confirm_event, create_event, create_option, create_response
+from tests.factories import (
+    confirm_event,
+    create_event,
+    create_option,
+    create_response,
+    update_event,
+)
 from tests.web.pages import ANSWER_FORM, extract_text, get_page, post_form
 
 
@@ -22,6 +28,24 @@ def test_unknown_slug_returns_404_page(browser, slug):
 
     assert reply.status_code == 404
     assert "Event not found" in extract_text(reply)
+
+
+@pytest.mark.parametrize("path", ["/e", "/e/", "/about", "/events"])
+def test_unmatched_path_returns_404_page_to_a_browser(browser, path):
+    reply = browser.get(path, headers={"Accept": "text/html,*/*;q=0.8"})
+
+    assert reply.status_code == 404
+    assert "Page not found" in extract_text(reply)
+
+
+def test_unmatched_path_returns_json_to_other_clients(client):
+    assert client.get("/about").json() == {"detail": "Not Found"}
+
+
+def test_api_refusal_stays_json_for_a_browser(browser):
+    reply = browser.get("/events/0123456789", headers={"Accept": "text/html"})
+
+    assert reply.json()["code"] == "event_not_found"
 
 
 @pytest.mark.parametrize(
@@ -71,11 +95,31 @@ def test_only_no_answers_recommend_no_date(client, browser, event):
     assert "No date works yet" in extract_text(get_page(browser, event))
 
 
+def test_banner_waits_for_answers_when_all_were_dropped(client, browser, event):
+    create_response(client, event)
+    update_event(client, event, startDate="2027-06-11")
+
+    assert "Waiting for answers" in extract_text(get_page(browser, event))
+
+
+def test_returning_guest_is_told_that_they_have_answered(browser, event, own_response):
+    assert "You’ve answered as Sam" in extract_text(get_page(browser, event))
+
+
+def test_guest_whose_answers_were_all_dropped_is_told_why(client, browser, event, own_response):
+    update_event(client, event, startDate="2027-06-11")
+
+    page_text = extract_text(get_page(browser, event))
+
+    assert "The organiser changed the dates" in page_text
+    assert "You’ve answered" not in page_text
+
+
 @pytest.mark.parametrize(
     ("now", "expected"),
     [
         ("2027-06-01T12:00:00Z", "Reply by Tue 1 Jun"),
-        ("2027-06-02T12:00:00Z", "Replies were due Tue 1 Jun. You can still answer"),
+        ("2027-06-02T12:00:00Z", "Replies were due Tue 1 Jun"),
     ],
 )
 def test_page_shows_the_reply_by_date(client, browser, clock, now, expected):
@@ -93,7 +137,7 @@ def test_date_outside_the_range_returns_404_page(browser, event, date_key):
     assert "That date isn’t part of this event" in extract_text(reply)
 
 
-@pytest.mark.parametrize("suffix", [".", ").", "/", "/response"])
+@pytest.mark.parametrize("suffix", [".", ").", "”", "’", "…", "*", "/", "/response"])
 def test_link_with_a_suffix_redirects_to_the_event(browser, event, suffix):
     assert get_page(browser, event, suffix).headers["location"] == f"/e/{event.slug}"
 

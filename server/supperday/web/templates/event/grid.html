@@ -6,7 +6,7 @@
 {# On a phone, a longer name takes the avatar's space too. #}
 {% set MAX_SHORT_NAME_LENGTH = 7 %}
 {% set has_long_names = rows | map(attribute="display_name") | map("length") | select("gt", MAX_SHORT_NAME_LENGTH) | list %}
-<div id="grid" data-revision="{{ view.results.revision }}">
+<div id="grid" data-fragment>
   <div class="grid{{ ' has-long-names' if has_long_names }}" role="group" aria-label="Answers by date" tabindex="0">
     {# The roles are explicit because some browsers drop them from a table laid out as flex rows. #}
     <table role="table" aria-label="Everyone’s answers">

@@ -14,7 +14,7 @@
     <p class="chip chip-warning">
       {{ icon("time") }}
       {% if event.reply_by_date < view.today %}
-      Replies were due {{ format_day(event.reply_by_date) }}. You can still answer
+      Replies were due {{ format_day(event.reply_by_date) }}
       {% else %}
       Reply by {{ format_day(event.reply_by_date) }}
       {% endif %}

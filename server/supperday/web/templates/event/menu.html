@@ -11,7 +11,7 @@
 </span>
 {%- endmacro %}
 
-<section class="card stack" id="menu" aria-labelledby="menu-title" tabindex="-1" data-revision="{{ view.menu.revision }}">
+<section class="card stack" id="menu" aria-labelledby="menu-title" tabindex="-1" data-fragment>
   <header>
     <div class="card-header">
       <h2 id="menu-title">What shall we eat?</h2>

@@ -17,7 +17,11 @@
     {% else %}
   <div class="recommendation">
     {{ icon("calendar") }}
+      {% if view.results.responses | selectattr("answers") | list %}
     <p>Waiting for a yes or a maybe <strong>No date works yet</strong></p>
+      {% else %}
+    <p>The best date will show here <strong>Waiting for answers</strong></p>
+      {% endif %}
   </div>
     {% endif %}
   {% endif %}
@@ -34,8 +38,7 @@
     {% elif has_inline_grid | default(false) or event.response_count * view.dates | length <= MAX_INLINE_CELL_COUNT %}
       {% include "event/grid.html" %}
     {% else %}
-    {# Revision 0 is older than any loaded grid, so this never replaces one. #}
-    <div id="grid" data-revision="0" data-deferred>
+    <div id="grid" data-deferred>
       <div class="grid-skeleton needs-script" role="img" aria-label="Loading the answers"></div>
       <noscript><a class="button" href="{{ view.path }}?grid=inline#results">Show everyone’s answers</a></noscript>
     </div>

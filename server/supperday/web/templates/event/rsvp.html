@@ -2,16 +2,17 @@
   "attending": "You have a seat at the table.",
   "maybe": "You said maybe, so you don’t have a seat yet.",
   "absent": "You aren’t in the head count.",
+  "unanswered": "You left this date blank, so you don’t have a seat yet.",
 } %}
 <section class="card stack" id="rsvp" aria-labelledby="rsvp-title">
-  {% if view.own_response %}
+  {% if view.own_response and not event.is_past %}
   <header>
     <h2 id="rsvp-title">Are you coming, <bdi>{{ view.own_response.name }}</bdi>?</h2>
-    <p class="muted" aria-live="polite">{{ status_messages[view.attendance_status] }}</p>
+    <p class="muted" aria-live="polite">{{ status_messages[view.rsvp_status] }}</p>
   </header>
   <form class="button-row" id="rsvp-form" method="post" action="{{ view.path }}/rsvp">
-    <button class="button rsvp-button yes" name="isAttending" value="true" aria-pressed="{{ (view.attendance_status == 'attending') | lower }}">I’m coming</button>
-    <button class="button rsvp-button no" name="isAttending" value="false" aria-pressed="{{ (view.attendance_status == 'absent') | lower }}">I can’t make it</button>
+    <button class="button rsvp-button yes" name="isAttending" value="true" aria-pressed="{{ (view.rsvp_status == 'attending') | lower }}">I’m coming</button>
+    <button class="button rsvp-button no" name="isAttending" value="false" aria-pressed="{{ (view.rsvp_status == 'absent') | lower }}">I can’t make it</button>
   </form>
   <div>
     <form id="attendance-form" method="post" action="{{ view.path }}/attendance" data-success-message="Your guests and dietary needs are saved">
@@ -30,5 +31,6 @@
       {% endif %}
     </p>
   </header>
+  {% if view.own_response %}{% include "event/closed_answers.html" %}{% endif %}
   {% endif %}
 </section>

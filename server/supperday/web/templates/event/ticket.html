@@ -6,7 +6,8 @@
       <p class="ticket-date">{{ local_time(confirmed_date, "{day}, {time}") }}</p>
       <h1 id="event-title"><bdi>{{ event.title }}</bdi></h1>
       <p>
-        {{ viewer_city(event.tz) }} time · {{ format_relative_day(event.confirmed_date, view.today) }}
+        {{ viewer_city(event.tz) }} time ·
+        <time datetime="{{ confirmed_date.starts_at.isoformat() }}" data-relative-day>{{ format_relative_day(event.confirmed_date, view.today) }}</time>
         {{ event_day(confirmed_date, event.tz) }}
       </p>
     </div>
@@ -36,9 +37,11 @@
       {{ icon("chevron-forward") }}
     </a>
   </div>
+  {% if not event.is_past %}
   <div class="calendar-links">
     <a class="button button-primary" href="/events/{{ event.slug }}/calendar.ics">{{ icon("calendar") }} Add to calendar</a>
     <a class="button button-compact" href="{{ build_google_calendar_url(view.calendar_entry) }}" target="_blank">Google Calendar</a>
     <a class="button button-compact" href="{{ build_outlook_calendar_url(view.calendar_entry) }}" target="_blank">Outlook</a>
   </div>
+  {% endif %}
 </section>
