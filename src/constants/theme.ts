@@ -1,6 +1,6 @@
 /** Design tokens. The web page's build reads them too, so this file imports nothing. */
 
-export const lightColors = {
+const lightColors = {
   text: '#1C1C1E',
   textMuted: '#636368',
   textMutedOnGradient: '#3C3C43',
@@ -40,7 +40,7 @@ export const lightColors = {
 export type ColorName = keyof typeof lightColors;
 export type Colors = Record<ColorName, string>;
 
-export const darkColors: Colors = {
+const darkColors: Colors = {
   ...lightColors,
   text: '#F5F5F7',
   textMuted: '#A5A5AC',

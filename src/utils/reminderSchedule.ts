@@ -5,7 +5,7 @@ import { buildReminderContent, type OpenedEvent, type Reminder } from './notific
 import { resolveZone } from './timeZones';
 
 // iOS keeps at most 64 scheduled notifications. Each refresh extends the schedule.
-export const SCHEDULED_DAY_COUNT = 14;
+const SCHEDULED_DAY_COUNT = 14;
 
 interface ScheduleOptions {
   /** HH:mm in the zone of `after`. */

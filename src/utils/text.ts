@@ -7,7 +7,7 @@ export function normalizeText(text: string): string {
   return text.replace(/\s+/g, ' ').trim().normalize('NFC');
 }
 
-export function countCodePoints(text: string): number {
+function countCodePoints(text: string): number {
   return [...normalizeText(text)].length;
 }
 

@@ -9,7 +9,7 @@ import {
 import { API_URL } from './apiUrl';
 import { type ApiError, isRefusal } from './errors';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 // A reverse proxy replies with these statuses when the server behind it is down.
 const GATEWAY_STATUSES: FetchBaseQueryError['status'][] = [502, 503, 504];

@@ -23,7 +23,7 @@
 <main class="message-page">
   <span class="icon-badge">{{ icon("alert") }}</span>
   <h1 id="page-error">{{ message }}</h1>
-  <p>If you had typed something, go back in your browser and it will still be there.</p>
+  <p>Reload this page to try again, with anything that you had typed.</p>
   <a class="button button-primary" href="/e/{{ slug | urlencode }}">Open the event</a>
 </main>
 {% endif %}
