@@ -15,7 +15,9 @@ SQLITE_PRAGMAS = (
     "secure_delete=ON",  # Erased names do not stay in the file's free pages.
     "cache_size=-256",  # KiB per connection. The operating system caches the file for all of them.
 )
-POOL_SIZE = 10
+# SQLite releases the GIL for each row, so more readers than this only contend for it.
+SQLITE_POOL_SIZE = 3
+POSTGRESQL_POOL_SIZE = 10
 
 
 class SingleWriterSessionFactory(sessionmaker[Session]):
@@ -40,7 +42,7 @@ def create_database_engine(database_url: str) -> Engine:
         # Keeps names and token hashes out of exception messages and logs.
         hide_parameters=True,
         poolclass=QueuePool,
-        pool_size=POOL_SIZE,
+        pool_size=SQLITE_POOL_SIZE if is_sqlite else POSTGRESQL_POOL_SIZE,
         # Requests wait for a pooled connection, which is cheaper than opening an extra one.
         max_overflow=0,
         # A restart of a database server closes the pooled connections.
