@@ -14,25 +14,28 @@ import { setUpSnackbars } from './snackbar';
 import { localizeTimes, preloadZoneData } from './times';
 import { setUpTimeSettings } from './timeSettings';
 
-setUpSnackbars();
-setUpDialogs();
-setUpForms();
-setUpFieldErrors();
-// The answer form counts what the draft has filled in, so the draft is first.
-setUpDraft();
-setUpAnswerForm();
-setUpTimeSettings();
-setUpCopyButtons();
-setUpOfflineState();
-setUpPrivateLinks();
-setUpLiveUpdates();
-loadDeferredGrid(document);
+function setUpControls(): void {
+  setUpSnackbars();
+  setUpDialogs();
+  setUpForms();
+  setUpFieldErrors();
+  // The answer form counts what the draft has filled in, so the draft is first.
+  setUpDraft();
+  setUpAnswerForm();
+  setUpTimeSettings();
+  setUpCopyButtons();
+  setUpOfflineState();
+  setUpPrivateLinks();
+  loadDeferredGrid(document);
 
-// Safari on iOS applies :active, the pressed state, only to a page with a touch listener.
-document.addEventListener('touchstart', () => {}, { passive: true });
+  // Safari on iOS applies :active, the pressed state, only to a page with a touch listener.
+  document.addEventListener('touchstart', () => {}, { passive: true });
+}
 
-// Each of these is slow, so separate tasks keep the page responsive.
+// Each step is a task of its own, so that the page stays responsive on a slow phone.
+setTimeout(setUpControls);
 setTimeout(preloadZoneData);
 setTimeout(() => localizeTimes(document));
-// Last, because a shifted day widens the grid's columns.
+// After the times, because a shifted day widens the grid's columns.
 setTimeout(setUpGridScroll);
+setTimeout(setUpLiveUpdates);
