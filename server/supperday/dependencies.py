@@ -6,6 +6,7 @@ from typing import Annotated
 
 from fastapi import BackgroundTasks, Depends, Path, Request, Response
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import Engine
 from sqlalchemy.orm import Session, sessionmaker
 
 from supperday.clock import Clock
@@ -22,6 +23,7 @@ class AppContext:
 
     settings: Settings
     clock: Clock
+    engine: Engine
     session_factory: sessionmaker[Session]
     broadcaster: Broadcaster
     render_cache: RenderCache

@@ -73,6 +73,7 @@ def create_app(
     context = AppContext(
         settings=settings,
         clock=clock,
+        engine=engine,
         session_factory=create_session_factory(engine),
         broadcaster=Broadcaster(settings.redis_url),
         render_cache=RenderCache(),

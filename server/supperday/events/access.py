@@ -6,7 +6,7 @@ Every route checks in one order: existence (404, 410), token (403), then state (
 from datetime import date, datetime
 from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, Executable, bindparam, select, update
+from sqlalchemy import ColumnElement, Connection, Executable, bindparam, select, update
 from sqlalchemy.orm import Session
 
 from supperday.errors import EventNotFoundError, EventRemovedError, InvalidTokenError
@@ -36,9 +36,9 @@ class EventVersion(NamedTuple):
     today: date
 
 
-def get_event_version(session: Session, slug: str, now: datetime) -> EventVersion:
+def get_event_version(connection: Connection, slug: str, now: datetime) -> EventVersion:
     _require_slug_format(slug)
-    row = session.connection().execute(VERSION_QUERY, {"event_slug": slug}).first()
+    row = connection.execute(VERSION_QUERY, {"event_slug": slug}).first()
     if row is None:
         raise _create_not_found_error(slug)
     _require_not_deleted(slug, row.status)

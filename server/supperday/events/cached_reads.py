@@ -18,15 +18,18 @@ def serve_cached_read(
 ) -> Response:
     """Reply with the JSON of `build_reply`, which runs only once per version of the event."""
     context = get_context(request)
-    with context.session_factory() as session:
+    # A cache hit needs only this query, which takes less time than creating a session.
+    with context.engine.connect() as connection:
+        version = get_event_version(connection, slug, now)
 
-        def render_json() -> str:
+    def render_json() -> str:
+        with context.session_factory() as session:
             return build_reply(session, get_event(session, slug)).model_dump_json()
 
-        # The origin is in the key because shareUrl can derive from it.
-        key = (str(request.base_url), request.scope["path"], get_event_version(session, slug, now))
-        reply = build_cached_reply(
-            context.render_cache, key, render_json, "application/json", request.headers
-        )
+    # The origin is in the key because shareUrl can derive from it.
+    key = (str(request.base_url), request.scope["path"], version)
+    reply = build_cached_reply(
+        context.render_cache, key, render_json, "application/json", request.headers
+    )
     reply.headers["Cache-Control"] = "no-cache"
     return reply

@@ -19,7 +19,7 @@ def serve_cached_page(page: PageRequest, template_name: str, **variables: bool) 
     share one entry for each default name.
     """
     with page.context.session_factory() as session:
-        version = get_event_version(session, page.slug, page.now)
+        version = get_event_version(session.connection(), page.slug, page.now)
         view = EventView(session, page)
 
         def render_html() -> str:
