@@ -119,31 +119,23 @@ test('Set all clears every date', NEEDS_SCRIPT, async ({ api, event, eventPage, 
   await expect(page.getByText('0 of 3 answered')).toBeVisible();
 });
 
-test(
-  'says that a typed name has already answered',
-  NEEDS_SCRIPT,
-  async ({ api, event, eventPage, page }) => {
-    await api.createResponse(event, { name: 'Sam' });
-    await eventPage.openEvent(event);
+for (const { difference, savedName, typedName } of [
+  { difference: 'letter case and spaces', savedName: 'Sam', typedName: ' sam ' },
+  { difference: 'format characters', savedName: '\ufeffSam\u200b', typedName: '\u202aSam\u202c' },
+]) {
+  test(
+    `recognises an existing name that differs in ${difference}`,
+    NEEDS_SCRIPT,
+    async ({ api, event, eventPage, page }) => {
+      await api.createResponse(event, { name: savedName });
+      await eventPage.openEvent(event);
 
-    await eventPage.nameField.fill(' sam ');
+      await eventPage.nameField.fill(typedName);
 
-    await expect(page.getByText('Someone with that name has already answered')).toBeVisible();
-  },
-);
-
-test(
-  'recognises a name pasted with format characters',
-  NEEDS_SCRIPT,
-  async ({ api, event, eventPage, page }) => {
-    await api.createResponse(event, { name: '\ufeffSam\u200b' });
-    await eventPage.openEvent(event);
-
-    await eventPage.nameField.fill('\u202aSam\u202c');
-
-    await expect(page.getByText('Someone with that name has already answered')).toBeVisible();
-  },
-);
+      await expect(page.getByText('Someone with that name has already answered')).toBeVisible();
+    },
+  );
+}
 
 test('lets a second person use the same name', async ({ api, event, eventPage, page }) => {
   await api.createResponse(event, { name: 'Sam' });

@@ -44,9 +44,14 @@ describe('daily reminder', () => {
     expect(device.notifications.scheduledReminders).toEqual([]);
   });
 
-  it('prompts for permission when it is turned on, and not at launch', async () => {
+  it('does not prompt for permission at launch', async () => {
     await openOrganizerSettings();
+
     expect(device.notifications.promptCount).toBe(0);
+  });
+
+  it('prompts for permission when it is turned on', async () => {
+    await openOrganizerSettings();
     await pressControl('switch', 'Daily reminder');
 
     expect(device.notifications.promptCount).toBe(1);
